@@ -1,0 +1,42 @@
+export const coaching = {
+  morning: [
+    'Start with one steady task, before messages begin to pull at you.',
+    'Give yourself time to wake up. The drills can wait until after breakfast.',
+    'Slept badly? Scores often dip after a short night, so go easy on yourself.',
+    'Tie practice to something you already do, such as your first cup of tea.',
+    'Sit somewhere bright, silence your notifications and take one drill at a time.',
+    'Let the first few taps be a warm-up. Aim for accuracy before speed.',
+    'A busy day ahead? Three minutes is enough for most drills.',
+  ],
+  midday: [
+    'Between two tasks is a good moment for one short drill.',
+    'Stand up, stretch and look out of a window before you begin.',
+    'Feeling slow after lunch is common. Pick a short session and take it as it comes.',
+    'When you notice your mind has wandered, just come back to what is on the screen.',
+    'If the room is busy, find a quieter corner for the next few minutes.',
+    'After a mistake, keep your pace. The next answer is a fresh start.',
+    'Try a drill you have not played lately. It is fine to feel like a beginner.',
+  ],
+  dusk: [
+    'Mark the end of the working day with a few minutes on one thing.',
+    'If the day has been long, choose a familiar drill and keep it short.',
+    'Write down what is still on your mind, then leave it there while you practise.',
+    'Some people are at their sharpest in the evening. See how this hour suits you.',
+    'Rest your arms, loosen your shoulders and hold the phone lightly.',
+    'One score says little. Look at how things go over a few weeks.',
+    'A short session now leaves the rest of the evening free.',
+  ],
+  night: [
+    'Dim the lights and end the day with a few minutes of slow breathing.',
+    'If you are sleepy, sleep comes first. The drills will be here tomorrow.',
+    'There is no score to chase in the breathing break. Just follow the pace.',
+    'Turn the screen down and choose something unhurried.',
+    'Breathe gently rather than deeply, and let your jaw and shoulders soften.',
+    'Reactions are often slower when you are tired, so take late scores lightly.',
+    'Make this the last thing on your phone tonight, then put it down.',
+  ],
+  firstDay:
+    'Welcome. Pick any drill and try it for a few minutes. Today is just for finding your way.',
+  goalMet: 'You have met today’s goal. Carry on if you feel like it, or leave it here.',
+  returnAfterGap: 'Good to see you again. Ease back in with one short, familiar drill.',
+};
