@@ -1,0 +1,22 @@
+import type { Pillar } from '@/domain/drill';
+
+export interface LocalizedText {
+  en: string;
+  zh: string;
+}
+
+export interface Article {
+  id: string;
+  pillar: Pillar;
+  title: LocalizedText;
+  /** One sentence, shown in the article list. */
+  summary: LocalizedText;
+  /**
+   * Markdown limited to paragraphs, level-2 headings, bullet lists and bold text. In `zh`, keep
+   * punctuation outside the `**` delimiters: CommonMark does not close a delimiter run that has
+   * punctuation before it and a Han character after it.
+   */
+  body: LocalizedText;
+  /** Plain-text citations, shared by both languages. */
+  sources: readonly string[];
+}
