@@ -83,9 +83,9 @@ export function synthesizeCafe(random: Random): Samples {
       createBandPass(140, cutoffHz),
     );
   return mixLayers([
-    { samples: applyRoom(synthesizeBabble(random, 5), 0.6, 3600), levelDb: 0 },
-    { samples: applyRoom(synthesizeBabble(random, 14), 2, 2200), levelDb: -3 },
-    { samples: applyRoom(synthesizeClinks(random), 0.6, 8000), levelDb: -13 },
+    { samples: applyRoom(synthesizeBabble(random, 4), 0.5, 4500), levelDb: 0 },
+    { samples: applyRoom(synthesizeBabble(random, 14), 2, 2800), levelDb: -4 },
+    { samples: applyRoom(synthesizeClinks(random), 0.6, 8000), levelDb: -15 },
     { samples: synthesizePinkNoise(random, createBandPass(70, 1500, 1)), levelDb: -14 },
   ]);
 }

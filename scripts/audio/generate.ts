@@ -12,13 +12,13 @@ import { SAMPLE_RATE_HZ, type Clip } from './signal';
 import { getSoundPath, writeWav } from './wav';
 
 const LOOP_LOUDNESS_LUFS = -24;
-const LETTER_LOUDNESS_LUFS = -16;
+const LETTER_LOUDNESS_LUFS = -18;
 
 const LOOPS = [
   { soundName: 'white', seed: 1, synthesizeLoop: synthesizeWhiteNoise },
   { soundName: 'pink', seed: 2, synthesizeLoop: synthesizePinkNoise },
   { soundName: 'rain', seed: 3, synthesizeLoop: synthesizeRain },
-  { soundName: 'cafe', seed: 4, synthesizeLoop: synthesizeCafe },
+  { soundName: 'cafe', seed: 5, synthesizeLoop: synthesizeCafe },
 ];
 
 function writeSound(soundName: string, clip: Clip): void {

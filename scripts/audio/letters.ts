@@ -18,9 +18,22 @@ export const LETTER_PHONEMES = {
   y: 'w ay',
 };
 
+/** flite's default rate shortens an isolated vowel to as little as 135 ms. */
+const DURATION_STRETCH = 1.2;
+const PRE_EMPHASIS_COEFFICIENT = 0.7;
 const FRAME_SEC = 0.005;
 /** Frames below this level, relative to the maximum frame RMS, are silence. */
 const SILENCE_THRESHOLD_DB = -36;
+
+/** Boosts consonants relative to the fundamental, which a phone's speaker cannot reproduce. */
+function applyPreEmphasis({ samples, sampleRateHz }: Clip): Clip {
+  return {
+    samples: samples.map(
+      (sample, index) => sample - PRE_EMPHASIS_COEFFICIENT * (samples[index - 1] ?? 0),
+    ),
+    sampleRateHz,
+  };
+}
 
 /** Removes leading and trailing silence, except for the frames that the fades occupy. */
 function trimSilence({ samples, sampleRateHz }: Clip): Clip {
@@ -41,9 +54,10 @@ export function synthesizeLetter(letter: string, expectedPhonemes: string): Clip
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'clearmere-letter-'));
   try {
     const outputPath = path.join(temporaryDirectory, 'letter.wav');
+    const voiceArguments = ['-voice', 'slt', '--setf', `duration_stretch=${DURATION_STRETCH}`];
     const phonemes = execFileSync(
       'flite',
-      ['-voice', 'slt', '-ps', '-t', letter.toUpperCase(), '-o', outputPath],
+      [...voiceArguments, '-ps', '-t', letter.toUpperCase(), '-o', outputPath],
       { encoding: 'utf8' },
     ).trim();
     if (phonemes !== `pau ${expectedPhonemes} pau`) {
@@ -51,7 +65,7 @@ export function synthesizeLetter(letter: string, expectedPhonemes: string): Clip
         `flite output for "${letter}" is "${phonemes}"; expected "${expectedPhonemes}"`,
       );
     }
-    return trimSilence(readWav(outputPath));
+    return trimSilence(applyPreEmphasis(readWav(outputPath)));
   } finally {
     rmSync(temporaryDirectory, { recursive: true });
   }

@@ -14,14 +14,17 @@ const K_WEIGHTING_STAGES: { numerator: Coefficients; denominator: Coefficients }
 const K_WEIGHTING_SAMPLE_RATE_HZ = 48_000;
 const LOUDNESS_OFFSET_DB = -0.691;
 
+// A global lookup per frequency bin takes seconds in Jest's sandbox.
+const { cos, sin, PI } = Math;
+
 function getSquaredMagnitude([c0, c1, c2]: Coefficients, angleRad: number): number {
-  const real = c0 + c1 * Math.cos(angleRad) + c2 * Math.cos(2 * angleRad);
-  const imaginary = c1 * Math.sin(angleRad) + c2 * Math.sin(2 * angleRad);
+  const real = c0 + c1 * cos(angleRad) + c2 * cos(2 * angleRad);
+  const imaginary = c1 * sin(angleRad) + c2 * sin(2 * angleRad);
   return real ** 2 + imaginary ** 2;
 }
 
 function getKWeightingPowerGain(frequencyHz: number): number {
-  const angleRad = (2 * Math.PI * frequencyHz) / K_WEIGHTING_SAMPLE_RATE_HZ;
+  const angleRad = (2 * PI * frequencyHz) / K_WEIGHTING_SAMPLE_RATE_HZ;
   return K_WEIGHTING_STAGES.reduce(
     (gain, { numerator, denominator }) =>
       (gain * getSquaredMagnitude(numerator, angleRad)) /

@@ -28,7 +28,7 @@ export function getRms(samples: Samples): number {
 }
 
 export function getPeak(samples: Samples): number {
-  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  return samples.map(Math.abs).reduce((peak, value) => (value > peak ? value : peak), 0);
 }
 
 /** Returns the RMS of each complete, non-overlapping frame of `frameSize` samples. */

@@ -5,6 +5,11 @@ import { addCircular, SAMPLE_RATE_HZ, type Samples } from './signal';
 /** The linear gain of a filter as a function of frequency. */
 export type MagnitudeResponse = (frequencyHz: number) => number;
 
+export interface PowerSpectrum {
+  powers: Float64Array;
+  binWidthHz: number;
+}
+
 const FILTER_TAP_COUNT = 8192;
 
 function createFft(minimumSize: number): FFT {
@@ -28,7 +33,7 @@ function transformInverse(fft: FFT, spectrum: Float64Array): Samples {
 }
 
 /** Returns the one-sided periodogram, scaled so that `powers` sums to the mean square. */
-export function getPowerSpectrum(samples: Samples, sampleRateHz: number) {
+export function getPowerSpectrum(samples: Samples, sampleRateHz: number): PowerSpectrum {
   const fft = createFft(samples.length);
   const spectrum = transformForward(fft, samples);
   const powers = Float64Array.from({ length: fft.size / 2 }, (_, binIndex) => {
