@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { measureLoudnessLufs } from './loudness';
 import {
   measureKurtosis,

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { measureLoudnessLufs } from './loudness';
 import { measureLoopStepPercentile, measureOnsetMs, measureSyllabicModulation } from './metrics';
 import { renderSamples, SAMPLE_RATE_HZ, type Clip } from './signal';
