@@ -1,0 +1,5 @@
+export * from './lakePalette';
+export * from './metrics';
+export * from './palette';
+export * from './ThemeProvider';
+export * from './typography';

@@ -1,0 +1,26 @@
+export const home = {
+  greetings: {
+    morning: 'Good morning',
+    midday: 'Good day',
+    dusk: 'Good evening',
+    night: 'Winding down',
+  },
+  slots: { morning: 'Morning', midday: 'Midday', dusk: 'Dusk', night: 'Night' },
+  minutesToGo_one: '{{count}} minute to go',
+  minutesToGo_other: '{{count}} minutes to go',
+  goalMet: 'Today’s goal is met',
+  hints: {
+    start: 'Begin whenever you like',
+    underway: 'You are on your way',
+    almost: 'One more drill will do it',
+    met: 'Anything more is a bonus',
+    metAtNight: 'Slow your breath and rest',
+  },
+  ofGoal: 'of {{goalMin}} min',
+  ringLabel: '{{minutes}} of {{goalMin}} minutes today',
+  weekLabel_one: 'Goal met on {{count}} day this week',
+  weekLabel_other: 'Goal met on {{count}} days this week',
+  empty: 'No training yet, start your first drill',
+  emptyAction: 'Browse all drills',
+  suggested: 'Suggested now',
+};

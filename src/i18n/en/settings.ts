@@ -1,0 +1,26 @@
+export const settings = {
+  sections: {
+    training: 'Training',
+    feedback: 'Sound and touch',
+    data: 'Your data',
+    about: 'About',
+  },
+  goalStartsTomorrow: 'Today’s goal is already met, so the new goal starts tomorrow.',
+  reminders: {
+    title: 'Daily reminders',
+    subtitle: 'Skipped on days when your goal is already met',
+    time: 'Reminder {{number}}',
+    add: 'Add a time',
+    remove: 'Remove the {{time}} reminder',
+    denied: 'Allow notifications in system settings',
+    openSystemSettings: 'Open system settings',
+    notificationTitle: 'A quiet moment to train',
+    notificationBody: 'Your {{goalMin}} minutes are here whenever you are ready.',
+  },
+  haptics: 'Haptics',
+  defaultSound: 'Default sound',
+  volume: 'Volume',
+  library: 'Science library',
+  librarySubtitle: 'What research has found, in plain words',
+  version: 'Clearmere {{version}}',
+};
