@@ -1,0 +1,12 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Clearmere',
+  slug: 'clearmere-dev',
+  scheme: 'clearmere',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  web: { output: 'single', favicon: '../assets/favicon.png' },
+};

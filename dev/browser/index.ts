@@ -1,0 +1,13 @@
+import type { Services } from '@/services';
+
+import { createBrowserReminders } from './reminders';
+import { createBrowserTimePicker } from './timePicker';
+
+/** Replaces the services that a browser lacks. Storage, clock and audio keep the real adapters. */
+export function createBrowserServices(deviceServices: Services): Services {
+  return {
+    ...deviceServices,
+    reminders: createBrowserReminders(),
+    timePicker: createBrowserTimePicker(),
+  };
+}

@@ -1,0 +1,5 @@
+import { dualNBackModule } from './dualNBack';
+
+export const MEMORY_MODULES = {
+  'dual-n-back': dualNBackModule,
+};

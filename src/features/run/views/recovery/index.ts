@@ -1,0 +1,3 @@
+import { breathingModule } from './breathing';
+
+export const RECOVERY_MODULES = { breathing: breathingModule };
