@@ -7,5 +7,6 @@ export function navigateBack(): void {
 }
 
 export function navigateHome(): void {
-  router.dismissTo('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.replace('/');
 }

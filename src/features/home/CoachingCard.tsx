@@ -32,7 +32,7 @@ export function CoachingCard() {
         <AppText variant="label" tone="brand">
           {t(`home.slots.${slot}`)}
         </AppText>
-        <AppText>{texts[getDayNumber(today) % texts.length]}</AppText>
+        <AppText testID="coaching-text">{texts[getDayNumber(today) % texts.length]}</AppText>
       </View>
     </Card>
   );

@@ -56,7 +56,7 @@ export function RemindersCard() {
           <TextLink
             tone="caution"
             label={t('settings.reminders.openSystemSettings')}
-            onPress={reminders.openSystemSettings}
+            onPress={() => reminders.openSystemSettings()}
           />
         </Notice>
       )}

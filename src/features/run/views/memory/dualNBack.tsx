@@ -64,9 +64,11 @@ function Grid({ size, position, letter }: GridProps) {
             aria-label={letter ? `${cellLabel}, ${letter}` : cellLabel}
             style={[styles.cell, styles.lit, frame]}
           >
-            <StimulusText size={cellSize * 0.5} color={RUN_COLORS.inverseText} isNumeric>
-              {letter}
-            </StimulusText>
+            {letter !== undefined && (
+              <StimulusText size={cellSize * 0.5} color={RUN_COLORS.inverseText} isNumeric>
+                {letter}
+              </StimulusText>
+            )}
           </View>
         );
       })}
