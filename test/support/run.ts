@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import type { DrillId } from '@/domain/drill';
 import { DRILL_MODULES } from '@/features/run/views';
@@ -10,13 +10,19 @@ import { getRectangle } from './layout';
 
 const MAX_WAIT_MS = 20 * 60_000;
 
+type Scope = ReturnType<typeof within>;
+
 /** Sends one touch-down event with a finger on each response target, then lifts the fingers. */
-export function touchTargets(responses: string[], timestampMs: number): void {
+export function touchTargets(
+  responses: string[],
+  timestampMs: number,
+  scope: Scope = screen,
+): void {
   const changedTouches = responses.map((response, identifier) => {
     const { left, top } = getRectangle(`response-${response}`);
     return { identifier, pageX: left + 10, pageY: top + 10, timestamp: timestampMs };
   });
-  const { props } = screen.getByTestId('touch-surface');
+  const { props } = scope.getByTestId('touch-surface');
   act(() => props.onResponderStart({ nativeEvent: { changedTouches } }));
   act(() => props.onResponderEnd({ nativeEvent: { changedTouches } }));
 }
@@ -47,8 +53,8 @@ export async function advanceToOnset(services: FakeServices): Promise<number> {
 }
 
 /** Returns the props of the mounted drill view, or undefined outside a running round. */
-export function getViewProps(drillId: DrillId): any {
-  return screen.UNSAFE_queryByType(DRILL_MODULES[drillId].View)?.props;
+export function getViewProps(drillId: DrillId, scope: Scope = screen): any {
+  return scope.UNSAFE_queryByType(DRILL_MODULES[drillId].View)?.props;
 }
 
 interface PlayOptions {
@@ -64,11 +70,17 @@ export async function playRun(services: FakeServices, drillId: DrillId, options:
   const { clock } = services;
   const solver = SOLVERS[drillId];
   const { rtMs = solver.skilledRtMs, selectResponse = (response) => response, isDone } = options;
+  // A query of the whole tree after each timer would also walk the screens behind the run.
+  const scope = within(screen.getByTestId('run-screen'));
   let plannedState: unknown;
   let plan: { response: string | null; atMs: number } | null = null;
   let index = 0;
 
-  for (let props = getViewProps(drillId); props && !isDone?.(); props = getViewProps(drillId)) {
+  for (
+    let props = getViewProps(drillId, scope);
+    props && !isDone?.();
+    props = getViewProps(drillId, scope)
+  ) {
     if (props.state !== plannedState) {
       plannedState = props.state;
       const answer = solver.findCorrectResponse(props.state);
@@ -81,10 +93,16 @@ export async function playRun(services: FakeServices, drillId: DrillId, options:
     let hasRunTimer = false;
     act(() => void (hasRunTimer = clock.runNextTimer(plan?.atMs ?? Infinity)));
     if (!hasRunTimer) {
-      if (plan?.response) touchTargets([plan.response], clock.getMonotonicMs());
+      if (plan?.response) touchTargets([plan.response], clock.getMonotonicMs(), scope);
       plan = null;
     }
   }
   advanceUntil(services, () => screen.queryByTestId('time-up-panel') === null);
   await flushUpdates();
+}
+
+/** Jumps to the end of the run without further trials, and waits for Result. */
+export async function skipToResult(services: FakeServices): Promise<void> {
+  services.clock.block(MAX_WAIT_MS);
+  await advanceClock(services, 1000);
 }
