@@ -32,6 +32,7 @@ export default defineConfig<ProfileOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**', use: PROFILES['390-en-light'] },
+    { name: 'bench', testDir: 'bench/browser', use: PROFILES['390-en-light'] },
     ...Object.entries(PROFILES).map(([name, profile]) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
