@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { getDrill } from '@/content/drills';
 import { compareSession, isLimitedByErrors } from '@/domain/comparison';
 import type { Session, Trial } from '@/domain/records';
+import { NewMedals } from '@/features/medals/NewMedals';
 import { DRILL_MODULES } from '@/features/run/views';
 import { useData, useHaptics } from '@/state/AppProvider';
 
@@ -35,6 +36,7 @@ function Result({ session, trials }: { session: Session; trials: readonly Trial[
     >
       <ScoreSummary drill={drill} session={session} accuracyChange={comparison.accuracyChange} />
       <SessionFigures drill={drill} session={session} comparison={comparison} />
+      <NewMedals sessionId={session.id} />
       <GoalCard />
       {isLimitedByErrors(session, trials) && (
         <Notice tone="brand" icon="bulb-outline" body={t('result.slowDown')} />
