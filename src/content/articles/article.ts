@@ -1,12 +1,32 @@
 import type { Pillar } from '@/domain/drill';
 
+export type ArticleId =
+  | 'reading-your-scores'
+  | 'vigilance-decrement'
+  | 'visual-search-and-tracking'
+  | 'sleep-and-time-of-day'
+  | 'adhd-patterns'
+  | 'prefrontal-control'
+  | 'response-inhibition'
+  | 'interference'
+  | 'task-switching'
+  | 'dopamine-networks'
+  | 'working-memory'
+  | 'associative-memory'
+  | 'timing-and-rhythm'
+  | 'synaptic-plasticity'
+  | 'training-transfer'
+  | 'slow-breathing'
+  | 'sound-and-attention'
+  | 'habits-and-streaks';
+
 export interface LocalizedText {
   en: string;
   zh: string;
 }
 
 export interface Article {
-  id: string;
+  id: ArticleId;
   pillar: Pillar;
   title: LocalizedText;
   /** One sentence, shown in the article list. */

@@ -18,7 +18,7 @@ import { vigilanceDecrement } from './vigilanceDecrement';
 import { visualSearchAndTracking } from './visualSearchAndTracking';
 import { workingMemory } from './workingMemory';
 
-export type { Article, LocalizedText } from './article';
+export type { Article, ArticleId, LocalizedText } from './article';
 
 /** All articles in reading order, grouped by pillar. */
 export const ARTICLES: readonly Article[] = [
