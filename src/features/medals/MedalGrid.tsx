@@ -7,7 +7,7 @@ import { createRange } from '@/domain/arrays';
 import type { MedalStatus } from './medalStatus';
 import { MedalTile } from './MedalTile';
 
-const MIN_TILE_WIDTH = 100;
+const MIN_TILE_WIDTH = 108;
 const MAX_COLUMN_COUNT = 3;
 const GAP = SPACING.sm;
 

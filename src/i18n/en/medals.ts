@@ -82,13 +82,13 @@ export const medals = {
       progress: '{{value}} of {{threshold}} in the skill you have practised least',
     },
     drillSessions: {
-      short: '{{drill}}: {{threshold}}\u00A0times',
+      short: '{{drill}}\n{{threshold}} times',
       full: 'Finish {{drill}} {{threshold}} times',
       met: 'Finished {{drill}} {{threshold}} times',
       progress: '{{value}} of {{threshold}} finished',
     },
     metric: {
-      short: '{{drill}}: {{target}}',
+      short: '{{drill}}\n{{target}}',
       full: 'Finish {{drill}} with {{target}} and at least {{accuracy}} accuracy',
       met: 'Finished {{drill}} with {{target}} and at least {{accuracy}} accuracy',
       progress: 'Your best so far is {{value}}. The medal needs {{threshold}}.',
@@ -98,39 +98,39 @@ export const medals = {
   },
   targets: {
     'focus-lock': {
-      short: '{{threshold}}\u00A0discs',
+      short: '{{threshold}} discs',
       full: 'an average of {{threshold}} discs tracked a round',
     },
     'number-grid': { short: '{{threshold}} a number', full: '{{threshold}} or less per number' },
     'letter-cancellation': {
-      short: '{{threshold}}\u00A0a\u00A0minute',
+      short: '{{threshold}} a minute',
       full: '{{threshold}} net finds a minute',
     },
     vigilance: { short: 'within {{threshold}}', full: '9 in 10 reactions within {{threshold}}' },
     'go-no-go': { short: '{{threshold}} held back', full: '{{threshold}} of no-go taps held back' },
     stroop: {
-      short: '{{threshold}}\u00A0a\u00A0minute',
+      short: '{{threshold}} a minute',
       full: '{{threshold}} net correct answers a minute',
     },
     flanker: {
-      short: '{{threshold}}\u00A0a\u00A0minute',
+      short: '{{threshold}} a minute',
       full: '{{threshold}} net correct answers a minute',
     },
     'dimensional-shifting': {
-      short: '{{threshold}}\u00A0a\u00A0minute',
+      short: '{{threshold}} a minute',
       full: '{{threshold}} net correct answers a minute',
     },
-    'dual-n-back': { short: '{{threshold}}\u00A0steps back', full: '{{threshold}} steps back' },
+    'dual-n-back': { short: '{{threshold}} steps back', full: '{{threshold}} steps back' },
     'spatial-span': {
-      short: '{{threshold}}\u00A0blocks',
+      short: '{{threshold}} blocks',
       full: 'a sequence of {{threshold}} blocks',
     },
     'reverse-spatial-span': {
-      short: '{{threshold}}\u00A0blocks',
+      short: '{{threshold}} blocks',
       full: 'a sequence of {{threshold}} blocks',
     },
     'paired-associates': {
-      short: '{{threshold}}\u00A0pairs',
+      short: '{{threshold}} pairs',
       full: '{{threshold}} pairs recalled in one round',
     },
     rhythm: {
@@ -138,7 +138,7 @@ export const medals = {
       full: 'an average beat error of {{threshold}} or less',
     },
     'time-perception': {
-      short: 'within\u00A0{{threshold}}',
+      short: 'within {{threshold}}',
       full: 'an average error of {{threshold}} or less',
     },
   },
