@@ -2,14 +2,14 @@ export const sustainedTasks = {
   'focus-lock': {
     rule: 'Follow the ringed discs with your eyes, then tap them.',
     steps: [
-      'A few discs light up with a ring. Remember which.',
+      'A few discs get a ring. Remember them.',
       'The rings vanish and all the discs move. Keep following yours.',
       'When they stop, tap the ones you followed.',
     ],
     example: 'Note the ringed discs, follow them, then tap them',
     errors: {
       incorrect:
-        'A disc with a cross was not one of yours. Dashed rings show the ones that slipped away. Try resting your eyes between the discs.',
+        'A cross marks a wrong disc, and a dashed ring one that slipped away. Try looking at the space between your discs.',
       timeout:
         'Time ran out. When the discs stop, tap as many as had a ring. Guess if you are not sure.',
     },
@@ -27,21 +27,21 @@ export const sustainedTasks = {
     example: 'After 1 and 2, find and tap 3',
     errors: {
       incorrect:
-        'That was not the next number. The right one is lit up now. Carry on with the number shown above the grid.',
+        'That was a different number. The right one lights up for a moment, then you look for the next.',
       timeout:
-        'Time ran out for that number, so it is lit up now. Carry on with the number shown above the grid.',
+        'Time ran out for that number. It lights up for a moment, then you look for the next.',
     },
     find: 'Find',
-    missed: 'It was here',
+    missed: 'Missed',
   },
   'letter-cancellation': {
     rule: 'Tap every letter that matches the one at the top, dots included.',
     steps: [
-      'Look at the letter at the top and count its dots.',
+      'Note the letter at the top, and its dots.',
       'Tap all 12 that have the same letter and the same number of dots.',
       'Work row by row. The page turns when you have them all, or when its time is up.',
     ],
-    example: 'Looking for d with two dots: only two of these match',
+    example: 'Only d with two dots counts here',
     errors: {
       wrongLetter:
         'That was a different letter. Check which side the stem is on, and whether it points up or down.',

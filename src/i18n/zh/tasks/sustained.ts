@@ -5,9 +5,9 @@ export const sustainedTasks: Translation<typeof source> = {
   'focus-lock': {
     rule: '盯住带光环的圆点，等它们停下后点出来。',
     steps: [
-      '几个圆点会亮起光环，记住是哪几个。',
+      '记住亮起光环的几个圆点。',
       '光环消失后，所有圆点开始移动，用眼睛跟住它们。',
-      '圆点停下后，点出你跟住的那几个。',
+      '圆点停下后，把它们点出来。',
     ],
     example: '记住带光环的圆点，跟住它们，再点出来',
     errors: {
@@ -27,11 +27,11 @@ export const sustainedTasks: Translation<typeof source> = {
     ],
     example: '点完 1 和 2，接着找 3',
     errors: {
-      incorrect: '点的不是下一个数字，正确的那格已经亮起。接下来按方格上方的提示继续找。',
-      timeout: '这个数字超时了，它所在的格子已经亮起。接下来按方格上方的提示继续找。',
+      incorrect: '点错数字了。正确的那格会亮一下，接着找下一个就好。',
+      timeout: '这个数字超时了。它会亮一下，接着找下一个就好。',
     },
-    find: '找到',
-    missed: '它在这里',
+    find: '请找',
+    missed: '错过了',
   },
   'letter-cancellation': {
     rule: '点出所有与上方目标相同的字母，点数也要一样。',
@@ -54,7 +54,7 @@ export const sustainedTasks: Translation<typeof source> = {
     rule: '等光点亮起，然后尽快点按。',
     steps: [
       '看着圆环的中心，每次等待的时间都不一样。',
-      '光点一亮，立刻点按屏幕任意位置。',
+      '光点一亮，立刻点按任意位置。',
       '不要猜：光点亮起之前点按会算作错误。',
     ],
     example: '暗着的时候等待，一亮就点',

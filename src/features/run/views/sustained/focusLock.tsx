@@ -1,10 +1,10 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
 import { RADIUS, RUN_COLORS, SPACING } from '@/components/theme';
-import { getItem } from '@/domain/arrays';
 import {
   DISC_DIAMETER,
   FIELD_HEIGHT,
@@ -29,11 +29,26 @@ const FIXED_HEIGHT = 54;
 
 const EXAMPLE_FIELD_WIDTH = 70;
 const EXAMPLE_DISC_SIZE = 24;
-/** The centres of four discs in each panel. The first two discs are the targets. */
+/** The discs of each panel as `[x, y, appearance]`, with the centre in field widths. */
 const EXAMPLE_PANELS = [
-  { targetAppearance: 'marked', xs: [0.26, 0.7, 0.74, 0.28], ys: [0.28, 0.98, 0.42, 0.84] },
-  { targetAppearance: 'plain', xs: [0.46, 0.4, 0.77, 0.22], ys: [0.38, 1.04, 0.72, 0.68] },
-  { targetAppearance: 'hit', xs: [0.73, 0.27, 0.72, 0.27], ys: [0.3, 1, 0.92, 0.44] },
+  [
+    [0.26, 0.28, 'marked'],
+    [0.7, 0.98, 'marked'],
+    [0.74, 0.42, 'plain'],
+    [0.28, 0.84, 'plain'],
+  ],
+  [
+    [0.46, 0.38, 'plain'],
+    [0.4, 1.04, 'plain'],
+    [0.77, 0.72, 'plain'],
+    [0.22, 0.68, 'plain'],
+  ],
+  [
+    [0.73, 0.3, 'hit'],
+    [0.27, 1, 'hit'],
+    [0.72, 0.92, 'plain'],
+    [0.27, 0.44, 'plain'],
+  ],
 ] as const;
 
 interface FieldProps {
@@ -141,27 +156,20 @@ function FocusLockView({ state, area, getActiveMs }: DrillViewProps<FocusLockSta
 function FocusLockExample() {
   return (
     <View style={styles.example}>
-      {EXAMPLE_PANELS.map(({ targetAppearance, xs, ys }, panelIndex) => (
-        <View key={targetAppearance} style={styles.example}>
+      {EXAMPLE_PANELS.map((discs, panelIndex) => (
+        <Fragment key={panelIndex}>
           {panelIndex > 0 && <Icon name="arrow-forward" tone="neutral" size={14} />}
           <View style={styles.exampleField}>
-            {xs.map((x, index) => (
+            {discs.map(([x, y, appearance], index) => (
               <View
                 key={index}
-                style={computeDiscFrame(
-                  { x, y: getItem<number>(ys, index) },
-                  EXAMPLE_FIELD_WIDTH,
-                  EXAMPLE_DISC_SIZE,
-                )}
+                style={computeDiscFrame({ x, y }, EXAMPLE_FIELD_WIDTH, EXAMPLE_DISC_SIZE)}
               >
-                <Disc
-                  size={EXAMPLE_DISC_SIZE}
-                  appearance={index < 2 ? targetAppearance : 'plain'}
-                />
+                <Disc size={EXAMPLE_DISC_SIZE} appearance={appearance} />
               </View>
             ))}
           </View>
-        </View>
+        </Fragment>
       ))}
     </View>
   );

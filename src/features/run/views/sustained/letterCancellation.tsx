@@ -111,7 +111,7 @@ function SearchStatus({ target, hitCount }: { target: Glyph; hitCount: number })
   const counts = { hitCount, targetCount: PAGE_TARGET_COUNT };
   return (
     <>
-      <View accessible style={styles.instruction}>
+      <View accessible style={styles.status}>
         <RunText variant="label" tone="neutral" numberOfLines={1}>
           {t('tasks.letter-cancellation.find')}
         </RunText>
@@ -151,13 +151,15 @@ function LetterCancellationView(props: DrillViewProps<LetterCancellationState>) 
   );
   return (
     <DrillLayout>
-      <View style={styles.page}>
+      <View style={[styles.page, { width: (width + CELL_GAP) * PAGE_COLUMN_COUNT - CELL_GAP }]}>
         <View style={styles.header}>
           <TargetTile glyph={state.target} />
           {isSearching ? (
             <SearchStatus target={state.target} hitCount={countHits(state.trials)} />
           ) : (
-            <RoundScorePill trials={state.trials} />
+            <View style={styles.status}>
+              <RoundScorePill trials={state.trials} />
+            </View>
           )}
         </View>
         <CellGrid columnCount={PAGE_COLUMN_COUNT} gap={CELL_GAP}>
@@ -210,7 +212,7 @@ export const letterCancellationModule = defineDrillModule({
 const styles = StyleSheet.create({
   page: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  instruction: { flex: 1, alignItems: 'flex-start' },
+  status: { flex: 1, alignItems: 'flex-start' },
   targetTile: {
     width: TARGET_TILE_SIZE,
     height: TARGET_TILE_SIZE,
