@@ -69,11 +69,27 @@ for (const drill of DRILLS) {
 
   if (!isScoredDrill(drill)) continue;
 
-  test(`${drill.id} practice error`, async ({ page, openApp, saveScreenshot }) => {
+  test(`${drill.id} omission`, async ({ page, openApp, saveScreenshot }) => {
     await openApp(`/run/${drill.id}?mode=practice`, { contents: {} });
     await freezeClock(page);
     await page.getByTestId('ready-button').click();
     while (!(await page.getByTestId('explanation-card').isVisible())) await page.clock.runFor(500);
-    await saveScreenshot(`drill-${drill.id}-2-practice-error`);
+    await saveScreenshot(`drill-${drill.id}-2-omission`);
+  });
+
+  test(`${drill.id} wrong response`, async ({ page, openApp, saveScreenshot }) => {
+    await openApp(`/run/${drill.id}?mode=practice`, { contents: {} });
+    await freezeClock(page);
+    await page.getByTestId('ready-button').click();
+    const solver = SOLVERS[drill.id];
+    while (!(await page.getByTestId('explanation-card').isVisible())) {
+      const view = await readDrillView(page);
+      const responses = view ? solver.listResponses(view.state) : [];
+      const correctResponse = view && solver.findCorrectResponse(view.state)?.response;
+      const response = responses.find((candidate) => candidate !== correctResponse) ?? responses[0];
+      if (response) await touchTarget(page, response);
+      await advanceClock(page, 400, 200);
+    }
+    await saveScreenshot(`drill-${drill.id}-3-wrong-response`);
   });
 }

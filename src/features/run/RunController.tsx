@@ -6,14 +6,14 @@ import { navigateBack } from '@/components/navigation';
 import { useSoundLoop } from '@/features/sound/useSoundLoop';
 import { useServices } from '@/state/AppProvider';
 
+import { DrillStage } from './DrillStage';
 import { CountdownPanel, ReadyPanel } from './panels/startPanels';
-import { ExplanationCard, PracticeFinishedPanel } from './panels/practicePanels';
+import { PracticeFinishedPanel } from './panels/practicePanels';
 import { PausePanel, QuitPanel, TimeUpPanel } from './panels/stopPanels';
 import { SoundCheckPanel } from './panels/SoundCheckPanel';
-import { RunFrame, useDrillArea } from './RunFrame';
+import { RunFrame } from './RunFrame';
 import { RunHeader } from './RunHeader';
 import { createRunHref, type RunPlan } from './runRoute';
-import { TouchSurface } from './TouchSurface';
 import { useCuePlayback } from './useCuePlayback';
 import { useDrillRun } from './useDrillRun';
 import { DRILL_MODULES } from './views';
@@ -24,11 +24,10 @@ const RESULT_DELAY_MS = 700;
 /** Shows the panel or the drill view for the run's status, and navigates when the run ends. */
 export function RunController({ plan }: { plan: RunPlan }) {
   const { drill, isPractice } = plan;
-  const { task, View: DrillView } = DRILL_MODULES[drill.id];
+  const { task } = DRILL_MODULES[drill.id];
   const { run, snapshot, isLive } = useDrillRun(plan, task);
-  const { status, variant, drillState, errorKind } = snapshot;
+  const { status, variant, drillState } = snapshot;
   const { clock } = useServices();
-  const area = useDrillArea();
   const [isConfirmingQuit, setIsConfirmingQuit] = useState(false);
   const [hasClipFailed, setHasClipFailed] = useState(false);
 
@@ -97,16 +96,7 @@ export function RunController({ plan }: { plan: RunPlan }) {
         );
       case 'running':
       case 'explaining':
-        return (
-          <TouchSurface onResponse={run.submitResponse}>
-            <DrillView
-              state={drillState}
-              variant={variant}
-              area={area}
-              getActiveMs={run.getActiveMs}
-            />
-          </TouchSurface>
-        );
+        return <DrillStage drillId={drill.id} run={run} snapshot={snapshot} />;
       case 'paused':
         return isConfirmingQuit ? (
           <QuitPanel activeMs={run.getActiveMs()} onResume={resumeRun} onQuit={() => run.quit()} />
@@ -141,13 +131,6 @@ export function RunController({ plan }: { plan: RunPlan }) {
       }
     >
       {renderBody()}
-      {errorKind !== null && (
-        <ExplanationCard
-          drillId={drill.id}
-          errorKind={errorKind}
-          onDismiss={() => run.dismissExplanation()}
-        />
-      )}
     </RunFrame>
   );
 }

@@ -3,24 +3,19 @@ import {
   idleParticipant,
   perfectParticipant,
 } from '@test/participants/participants';
+import { assertAtEveryLevel, createPhaseDriver } from '@test/participants/phaseDriver';
 import { simulateRun, startSimulation } from '@test/participants/simulation';
-import fc from 'fast-check';
 
 import type { DrillId } from '../../drill';
 import { stroopTask } from './stroop';
 
 /** Asserts on the stored stimuli of a run, over seeds and all ten levels. */
 function assertStimuli(drillId: DrillId, assertion: (stimuli: string[]) => void) {
-  fc.assert(
-    fc.property(fc.integer({ min: 1, max: 10 }), fc.nat(), (level, seed) => {
-      assertion(
-        simulateRun(drillId, perfectParticipant, { level, seed }).trials.map(
-          (trial) => trial.stimulus,
-        ),
-      );
-    }),
-    { seed: 1, numRuns: 60 },
-  );
+  assertAtEveryLevel((options) => {
+    assertion(
+      simulateRun(drillId, perfectParticipant, options).trials.map((trial) => trial.stimulus),
+    );
+  });
 }
 
 function countMatches(stimuli: string[], pattern: RegExp): number {
@@ -28,11 +23,7 @@ function countMatches(stimuli: string[], pattern: RegExp): number {
 }
 
 function measurePhaseMs(drillId: DrillId, level: number, phase: string): number {
-  const { run, getState, advanceUntil } = startSimulation(drillId, { level });
-  advanceUntil(() => getState()?.phase === phase && !run.getSnapshot().isOnsetPending);
-  const startMs = run.getActiveMs();
-  advanceUntil(() => getState().phase !== phase);
-  return run.getActiveMs() - startMs;
+  return createPhaseDriver(startSimulation(drillId, { level })).measurePhaseMs(phase);
 }
 
 test.each([

@@ -1,5 +1,5 @@
 import { startSimulation } from '@test/participants/simulation';
-import { assertAtEveryLevel, createPhaseDriver } from '@test/participants/solvers/sustained';
+import { assertAtEveryLevel, createPhaseDriver } from '@test/participants/phaseDriver';
 
 import { createRange } from '../../arrays';
 import type { ScoredTrial } from '../../records';

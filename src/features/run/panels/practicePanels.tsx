@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RipplePicture } from '@/components/artwork/RipplePicture';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { navigateBack } from '@/components/navigation';
-import { RUN_COLORS } from '@/components/theme';
+import { RUN_COLORS, SPACING } from '@/components/theme';
 import type { DrillId } from '@/domain/drill';
 
 import { Panel } from './Panel';
@@ -17,26 +17,23 @@ interface ExplanationCardProps {
   onDismiss: () => void;
 }
 
-/** Covers the lower part of the drill view, so that the error stays visible above it. */
 export function ExplanationCard({ drillId, errorKind, onDismiss }: ExplanationCardProps) {
   const { t } = useTranslation();
   const explanations: Record<string, string> = t(`tasks.${drillId}.errors`, {
     returnObjects: true,
   });
   return (
-    <View style={styles.overlay}>
-      <Card testID="explanation-card" role="alert" style={styles.card}>
-        <AppText variant="label" tone="caution" maxFontSizeMultiplier={1.5}>
-          {t('run.practice.explanationTitle')}
-        </AppText>
-        <AppText maxFontSizeMultiplier={1.5}>{explanations[errorKind]}</AppText>
-        <Button
-          testID="dismiss-explanation-button"
-          label={t('run.practice.gotIt')}
-          onPress={onDismiss}
-        />
-      </Card>
-    </View>
+    <Card testID="explanation-card" role="alert" style={styles.card}>
+      <AppText variant="label" tone="caution" maxFontSizeMultiplier={1.5}>
+        {t('run.practice.explanationTitle')}
+      </AppText>
+      <AppText maxFontSizeMultiplier={1.5}>{explanations[errorKind]}</AppText>
+      <Button
+        testID="dismiss-explanation-button"
+        label={t('run.practice.gotIt')}
+        onPress={onDismiss}
+      />
+    </Card>
   );
 }
 
@@ -60,6 +57,5 @@ export function PracticeFinishedPanel({ onStart }: { onStart: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
-  card: { borderWidth: 1, borderColor: RUN_COLORS.border },
+  card: { gap: SPACING.sm, borderWidth: 1, borderColor: RUN_COLORS.border },
 });
