@@ -1,6 +1,8 @@
 import type { memoryTasks as source } from '../../en/tasks/memory';
 import type { Translation } from '../../translation';
 
+const spanTimeout = '五秒内没有点按。拿不准时，也可以凭印象猜一个。';
+
 export const memoryTasks: Translation<typeof source> = {
   'dual-n-back': {
     rule: '位置或字母与 N 步之前相同时，点对应的按钮。',
@@ -23,5 +25,113 @@ export const memoryTasks: Translation<typeof source> = {
     missed: '漏掉了',
     cellLabel: '第 {{row}} 行，第 {{column}} 列',
     channels: { position: '位置', letter: '字母' },
+  },
+  'spatial-span': {
+    rule: '看方块依次亮起，再按同样的顺序点一遍。',
+    steps: [
+      '方块会一个接一个地亮起。',
+      '亮完之后，按同样的顺序点这些方块。',
+      '每步单独计分，点错也请继续。',
+    ],
+    example: '亮起的顺序是 1、2、3：依次点 1、2、3',
+    errors: {
+      incorrect: '数字标出了正确的顺序。把方块连成一条路线，会更好记。',
+      timeout: spanTimeout,
+    },
+    watch: '记住 {{length}} 个方块',
+    recall: { forward: '按同样的顺序点', reverse: '按相反的顺序点' },
+    answerHint: '数字是正确的点按顺序',
+    blockLabel: '方块 {{number}}',
+    litBlockLabel: '方块 {{number}}，已亮起',
+    numberedBlockLabel: '方块 {{number}}，第 {{order}} 步',
+  },
+  'reverse-spatial-span': {
+    rule: '看方块依次亮起，再倒着点一遍。',
+    steps: [
+      '方块会一个接一个地亮起。',
+      '亮完之后，从最后一个开始倒着点。',
+      '每步单独计分，点错也请继续。',
+    ],
+    example: '亮起的顺序是 1、2、3：依次点 3、2、1',
+    errors: {
+      incorrect: '数字标出了该点的顺序。从最后亮起的方块开始，沿原路返回。',
+      notReversed: '这是方块亮起的顺序。要从最后一个开始，倒着点。',
+      timeout: spanTimeout,
+    },
+  },
+  'paired-associates': {
+    rule: '记住每个图案藏在哪个盒子里。',
+    steps: [
+      '盒子会逐个打开，有些里面藏着图案。',
+      '随后图案会依次出现在上方，点出它所在的盒子。',
+      '给图案起个名字，会更容易记住。',
+    ],
+    example: '这个图案刚才在右上角：点那个盒子',
+    errors: {
+      incorrect: '这个图案在另一个盒子里。正确的盒子会再打开一会儿。',
+      timeout: '八秒内没有点按。拿不准时，也可以凭印象猜一个。',
+    },
+    study: '记住 {{patternCount}} 个图案',
+    probe: '它在哪个盒子里？',
+    reveal: '它在这个盒子里',
+    patternLabel: '图案 {{number}}',
+    boxLabel: '盒子 {{number}}',
+    empty: '空',
+  },
+  rhythm: {
+    rule: '小球每次落地时点一下，保持节奏均匀。',
+    steps: [
+      '小球先弹四下，带你进入节奏。',
+      '之后它每落地一次就点一下，共 25 下，越均匀越好。',
+      '从 2 级起，小球会提前消失，请按原来的速度继续点。',
+    ],
+    example: '在小球落地的那一刻点按',
+    errors: {
+      short: '有几下点得太急了。放松一点，跟着小球走。',
+      long: '有几下点得太慢了。预判小球落地的时刻，别等看到了再点。',
+      offBeat: '速度很稳，但没有落在拍子上。要在小球落地的那一刻点按。',
+      missing: '漏掉了一些拍子。四下预备拍之后马上开始，每一拍都要点。',
+    },
+    phases: {
+      leadIn: '先感受节奏',
+      countIn: '预备 {{beatCount}}',
+      paced: '落地时点按',
+      unpaced: '保持节奏，继续点',
+    },
+    tap: '点按',
+    meanError: '平均节拍误差',
+    offBeat: '有几下没落在拍子上',
+    noTaps: '没有可计算的节拍',
+    early: '偏早',
+    late: '偏晚',
+  },
+  'time-perception': {
+    rule: '点一下开始，觉得时间到了再点一下。',
+    steps: [
+      '屏幕会给出一段时长，准备好后点“开始”。',
+      '觉得过了这么久，就点“停止”。',
+      '没有时钟可看，但可以在心里数数。',
+    ],
+    example: '目标是 4 秒：在 4.2 秒停下也算对',
+    errors: {
+      early: '停得早了。如果你在数数，可以数慢一点。',
+      late: '停得晚了。如果你在数数，可以数快一点。',
+      notStarted: '十秒内没有开始。先点“开始”，觉得时间到了再点“停止”。',
+      notStopped: '已经过了两倍的时间。觉得时间到了，就马上点“停止”。',
+    },
+    ready: '准备好就开始',
+    timing: '觉得时间到了就停',
+    exact: '分毫不差',
+    earlyBy: '早了 {{seconds}} 秒',
+    lateBy: '晚了 {{seconds}} 秒',
+    notStarted: '没有开始',
+    notStopped: '没有停止',
+    target: '目标',
+    produced: '你的用时',
+    seconds: '秒',
+    start: '开始',
+    stop: '停止',
+    early: '偏早',
+    late: '偏晚',
   },
 };
