@@ -10,10 +10,12 @@ import { advanceClock, readDrillView, touchTarget } from '../support/run';
 
 const STEP_MS = 100;
 /** Playing stops once this much active time has shown no new phase. */
-const MAX_IDLE_MS = { default: 12_000, 'dual-n-back': 85_000, rhythm: 24_000 } as Record<
-  string,
-  number
->;
+const MAX_IDLE_MS = {
+  default: 12_000,
+  'dual-n-back': 85_000,
+  'paired-associates': 20_000,
+  rhythm: 24_000,
+} as Record<string, number>;
 
 /** Plays correctly, and saves each phase when it starts and after its second response. */
 async function capturePhases(
@@ -74,6 +76,7 @@ for (const drill of DRILLS) {
     await freezeClock(page);
     await page.getByTestId('ready-button').click();
     while (!(await page.getByTestId('explanation-card').isVisible())) await page.clock.runFor(500);
+    await advanceClock(page, 800, 400);
     await saveScreenshot(`drill-${drill.id}-2-omission`);
   });
 
@@ -90,6 +93,7 @@ for (const drill of DRILLS) {
       if (response) await touchTarget(page, response);
       await advanceClock(page, 400, 200);
     }
+    await advanceClock(page, 800, 400);
     await saveScreenshot(`drill-${drill.id}-3-wrong-response`);
   });
 }

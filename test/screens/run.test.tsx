@@ -202,6 +202,18 @@ describe('practice', () => {
     expect(screen.getByTestId('explanation-card')).toHaveTextContent(/Time ran out/);
   });
 
+  test.each([
+    [100, true],
+    [700, false],
+  ])('a tap %i ms after an explanation appears leaves it shown: %p', async (delayMs, isShown) => {
+    const services = await launchSeededApp('/drill/flanker');
+    await startRun(services, 'practice-button');
+    advanceUntil(services, () => screen.queryByTestId('explanation-card') !== null);
+    await advanceClock(services, delayMs);
+    await pressControl('dismiss-explanation-button');
+    expect(screen.queryByTestId('explanation-card') !== null).toBe(isShown);
+  });
+
   test('it runs at level 1 whatever the current level', async () => {
     const services = await launchSeededApp('/drill/dual-n-back', {
       sessions: [buildSession({ drillId: 'dual-n-back', level: 4 })],

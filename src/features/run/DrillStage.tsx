@@ -45,6 +45,7 @@ export function DrillStage({ drillId, run, snapshot }: DrillStageProps) {
           onLayout={({ nativeEvent }) => setExplanationHeight(nativeEvent.layout.height)}
         >
           <ExplanationCard
+            key={errorKind}
             drillId={drillId}
             errorKind={errorKind}
             onDismiss={() => run.dismissExplanation()}

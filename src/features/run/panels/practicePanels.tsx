@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,8 +9,12 @@ import { Card } from '@/components/Card';
 import { navigateBack } from '@/components/navigation';
 import { RUN_COLORS, SPACING } from '@/components/theme';
 import type { DrillId } from '@/domain/drill';
+import { useServices } from '@/state/AppProvider';
 
 import { Panel } from './Panel';
+
+/** The button appears over the response buttons, where the next tap may already be under way. */
+const DISMISS_DELAY_MS = 700;
 
 interface ExplanationCardProps {
   drillId: DrillId;
@@ -19,6 +24,10 @@ interface ExplanationCardProps {
 
 export function ExplanationCard({ drillId, errorKind, onDismiss }: ExplanationCardProps) {
   const { t } = useTranslation();
+  const { clock } = useServices();
+  const [canDismiss, setCanDismiss] = useState(false);
+  useEffect(() => clock.startTimer(() => setCanDismiss(true), DISMISS_DELAY_MS), [clock]);
+
   const explanations: Record<string, string> = t(`tasks.${drillId}.errors`, {
     returnObjects: true,
   });
@@ -31,6 +40,7 @@ export function ExplanationCard({ drillId, errorKind, onDismiss }: ExplanationCa
       <Button
         testID="dismiss-explanation-button"
         label={t('run.practice.gotIt')}
+        disabled={!canDismiss}
         onPress={onDismiss}
       />
     </Card>
