@@ -6,6 +6,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import type { Language } from '@/domain/records';
 
 import { createStorageDump, type DumpContents } from '../../dev/storageDump';
+import { listControlFaults } from './controlAudit';
 import { applyFontScale } from './fontScale';
 
 export { expect };
@@ -27,7 +28,7 @@ interface OpenOptions {
 
 interface Fixtures {
   openApp(url: string, options?: OpenOptions): Promise<void>;
-  /** Saves the viewport; with `isFullHeight`, a viewport as tall as the scrolling content. */
+  /** Audits the controls and saves the viewport; with `isFullHeight`, a viewport as tall as the scrolling content. */
   saveScreenshot(name: string, options?: { isFullHeight?: boolean }): Promise<void>;
 }
 
@@ -99,6 +100,7 @@ export const test = base.extend<ProfileOptions & Fixtures>({
       if (overflow > 0)
         await page.setViewportSize({ ...viewport!, height: viewport!.height + overflow });
       await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
+      expect.soft(await page.evaluate(listControlFaults), name).toEqual([]);
       if (overflow > 0) await page.setViewportSize(viewport!);
     });
   },

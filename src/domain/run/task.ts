@@ -70,7 +70,10 @@ export interface DrillTask<State> {
   listClipIds?(variant: Variant | undefined): readonly ClipId[];
 }
 
-/** Returns the whole milliseconds from the stimulus onset to the event. */
-export function computeRtMs(context: StepContext): number {
-  return Math.round(context.activeMs - context.onsetMs);
+/** Returns the whole milliseconds since the previous response of a series, or else since the onset. */
+export function computeRtMs(
+  context: StepContext,
+  previousResponseAtMs: number | null = null,
+): number {
+  return Math.round(context.activeMs - (previousResponseAtMs ?? context.onsetMs));
 }

@@ -1,7 +1,13 @@
 import { createRange, getItem } from '../../arrays';
 import { shuffleItems } from '../../random';
 import type { ScoredTrial } from '../../records';
-import type { DrillTask, ScoredRound, Step, StepContext } from '../../run/task';
+import {
+  computeRtMs,
+  type DrillTask,
+  type ScoredRound,
+  type Step,
+  type StepContext,
+} from '../../run/task';
 
 /** The response values of the nine blocks. */
 export const BLOCKS = createRange(9).map(String);
@@ -27,7 +33,7 @@ export interface SpanState {
   sequence: readonly string[];
   /** The number of blocks presented so far, the lit one included. */
   shownCount: number;
-  lastResponseAtMs: number | null;
+  previousResponseAtMs: number | null;
   trials: readonly ScoredTrial[];
 }
 
@@ -98,7 +104,7 @@ function createSpanTask(direction: SpanDirection): DrillTask<SpanState> {
           roundIndex,
           sequence: shuffleItems(randomGenerator, BLOCKS).slice(0, length),
           shownCount: 0,
-          lastResponseAtMs: null,
+          previousResponseAtMs: null,
           trials: [],
         },
         timeoutAtMs: activeMs + LEAD_IN_MS,
@@ -108,10 +114,10 @@ function createSpanTask(direction: SpanDirection): DrillTask<SpanState> {
     handleResponse(state, response, context) {
       const isChosen = state.trials.some((trial) => trial.response === response);
       if (state.phase !== 'recall' || !BLOCKS.includes(response) || isChosen) return null;
-      const { activeMs, onsetMs } = context;
-      const rtMs = Math.round(activeMs - (state.lastResponseAtMs ?? onsetMs));
+      const { activeMs } = context;
+      const rtMs = computeRtMs(context, state.previousResponseAtMs);
       const trials = [...state.trials, createTrial(state, state.trials.length, response, rtMs)];
-      const nextState = { ...state, trials, lastResponseAtMs: activeMs };
+      const nextState = { ...state, trials, previousResponseAtMs: activeMs };
       if (trials.length === state.sequence.length) return scoreRound(nextState, context);
       return {
         state: nextState,

@@ -2,9 +2,8 @@ import { computeMean, createRange, getItem, repeatItem } from '../../arrays';
 import { interpolateByLevel } from '../../level';
 import { shuffleItems } from '../../random';
 import type { ScoredTrial } from '../../records';
-import type { DrillTask, Step, StepContext } from '../../run/task';
+import { computeRtMs, type DrillTask, type Step, type StepContext } from '../../run/task';
 import { createDiscPaths, drawStartPoints, type DiscPath, type Point } from './discMotion';
-import { computeSerialRtMs } from './serialRt';
 
 export const TRACKING_MS = 6000;
 const MARKING_MS = 2000;
@@ -102,7 +101,7 @@ export const focusLockTask: DrillTask<FocusLockState> = {
     const trial = createTrial(
       previous,
       previous.targetIndexes.includes(index) ? 'target' : 'distractor',
-      computeSerialRtMs(previous.previousResponseAtMs, context),
+      computeRtMs(context, previous.previousResponseAtMs),
     );
     const state = {
       ...previous,

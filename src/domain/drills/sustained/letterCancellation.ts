@@ -1,7 +1,7 @@
 import { getItem } from '../../arrays';
 import { interpolateByLevel } from '../../level';
 import type { ScoredTrial } from '../../records';
-import type { DrillTask, Step, StepContext } from '../../run/task';
+import { computeRtMs, type DrillTask, type Step, type StepContext } from '../../run/task';
 import { computeNetRate } from '../../scoring';
 import {
   classifyGlyph,
@@ -10,7 +10,6 @@ import {
   PAGE_TARGET_COUNT,
   type Glyph,
 } from './glyphPage';
-import { computeSerialRtMs } from './serialRt';
 
 const FEEDBACK_MS = 1500;
 
@@ -90,7 +89,7 @@ export const letterCancellationTask: DrillTask<LetterCancellationState> = {
     const index = Number(response);
     if (previous.markedIndexes.includes(index)) return null;
     const glyph = getItem(previous.glyphs, index);
-    const rtMs = computeSerialRtMs(previous.previousResponseAtMs, context);
+    const rtMs = computeRtMs(context, previous.previousResponseAtMs);
     const trial = createTrial(glyph, previous.target, rtMs);
     const state = {
       ...previous,

@@ -2,8 +2,7 @@ import { computeMean, createRange } from '../../arrays';
 import { interpolateByLevel } from '../../level';
 import { shuffleItems } from '../../random';
 import type { ScoredTrial } from '../../records';
-import type { DrillTask, Step, StepContext } from '../../run/task';
-import { computeSerialRtMs } from './serialRt';
+import { computeRtMs, type DrillTask, type Step, type StepContext } from '../../run/task';
 
 const CORRECTION_MS = 800;
 const FEEDBACK_MS = 1500;
@@ -63,7 +62,7 @@ function scoreNumber(
     correctResponse,
     response,
     correct: response === correctResponse,
-    rtMs: response === null ? null : computeSerialRtMs(state.previousResponseAtMs, context),
+    rtMs: response === null ? null : computeRtMs(context, state.previousResponseAtMs),
   };
   const trials = [...state.trials, trial];
   if (trial.correct) {
