@@ -19,6 +19,8 @@ export interface SampleOptions {
   sessionsPerDay?: number;
   /** The share of days without training, and of sessions that are abandoned. */
   lapseShare?: number;
+  /** The drills to draw from; by default all of them, with some favourites. */
+  drillIds?: readonly DrillId[];
   seed?: number;
 }
 
@@ -93,7 +95,7 @@ export function createSampleSessions(options: SampleOptions): Session[] {
 
   return listDates(addDays(lastDate, 1 - dayCount), dayCount).flatMap((date, dayIndex) =>
     createRange(drawLapse() ? 0 : sessionsPerDay).map((sessionIndex): Session => {
-      const drillId = drawItem(generator, DRILL_POOL);
+      const drillId = drawItem(generator, options.drillIds ?? DRILL_POOL);
       const { minMin, variants } = getDrill(drillId);
       const level = levels.get(drillId) ?? MIN_LEVEL;
       const plannedSec = 60 * (minMin + drawInteger(generator, 0, 1));
