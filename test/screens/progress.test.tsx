@@ -171,6 +171,12 @@ describe('one drill', () => {
     expect(within(screen.getByTestId('trend-card')).getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  test('the trend covers 90 days while the charts show 7', async () => {
+    await openProgress(buildDailySessions(RISING.map((accuracy) => ({ accuracy }))), 'flanker');
+    await pressControl('range-7');
+    expectText('trend-card', /Based on 8 sessions in 90 days\./);
+  });
+
   test('the trend card opens its method', async () => {
     await openProgress(THREE_SESSIONS, 'flanker');
     await pressControl('trend-method-button');

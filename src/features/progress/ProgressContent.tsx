@@ -40,7 +40,7 @@ function AllDrillsSection({ history, query, summary, onSelectDrill }: SectionPro
         />
       )}
       <Totals summary={summary} />
-      <MinutesChart summary={summary} tone="brand" hasGoal />
+      <MinutesChart summary={summary} hasGoal />
       <GoalDaysCard summary={summary} bestStreak={computeLongestStreak(history.dayLogs)} />
       <DrillTrends history={history} today={query.today} onSelect={onSelectDrill} />
     </>
@@ -66,7 +66,7 @@ function DrillSection({ drill, history, query, summary }: SectionProps & { drill
       {(!isScored || summary.totalMinutes > 0) && (
         <>
           <Totals summary={summary} />
-          <MinutesChart summary={summary} tone={drill.pillar} />
+          <MinutesChart summary={summary} />
         </>
       )}
     </>

@@ -34,6 +34,7 @@ export function TrendCard({ trend }: { trend: Trend }) {
         body={t(`progress.trend.${status}.body`, {
           sessionCount,
           minSessionCount: MIN_TREND_SESSION_COUNT,
+          dayCount: TREND_DAY_COUNT,
         })}
       >
         <TextLink

@@ -37,7 +37,7 @@ export const progress = {
   },
   charts: {
     level: 'Level',
-    hint: 'One point per finished session. Tap a chart to see that session.',
+    hint: 'Each point is one session. Tap to see its scores.',
     summary:
       '{{title}} over {{count}} sessions, from {{first}} on {{firstDate}} to {{last}} on {{lastDate}}. Lowest {{lowest}}, highest {{highest}}.',
     notRecorded: 'Not recorded',
@@ -63,15 +63,15 @@ export const progress = {
     },
     improving: {
       title: 'Improving',
-      body: 'At the same level, you are more accurate on this drill than you were. Based on {{sessionCount}} sessions.',
+      body: 'At the same level, you are more accurate on this drill than you were. Based on {{sessionCount}} sessions in {{dayCount}} days.',
     },
     lower: {
       title: 'Lower lately',
-      body: 'At the same level, your accuracy on this drill has been lower than before. Dips are common. Based on {{sessionCount}} sessions.',
+      body: 'At the same level, your accuracy on this drill has been lower than before. Dips are common. Based on {{sessionCount}} sessions in {{dayCount}} days.',
     },
     noChange: {
       title: 'No clear change yet',
-      body: 'At the same level, your accuracy on this drill is within its usual ups and downs. Based on {{sessionCount}} sessions.',
+      body: 'At the same level, your accuracy on this drill is within its usual ups and downs. Based on {{sessionCount}} sessions in {{dayCount}} days.',
     },
     method: {
       title: 'How this is worked out',

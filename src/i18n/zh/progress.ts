@@ -37,7 +37,7 @@ export const progress: Translation<typeof source> = {
   },
   charts: {
     level: '等级',
-    hint: '每个点代表一次完成的训练，点按图表可查看当次成绩。',
+    hint: '每个点是一次训练，点按可查看成绩。',
     summary:
       '{{title}}，共 {{count}} 次训练：{{firstDate}}为 {{first}}，{{lastDate}}为 {{last}}。最低 {{lowest}}，最高 {{highest}}。',
     notRecorded: '没有记录',
@@ -61,15 +61,15 @@ export const progress: Translation<typeof source> = {
     },
     improving: {
       title: '正在进步',
-      body: '在相同等级下，你在这个练习中的正确率比之前更高。依据 {{sessionCount}} 次训练。',
+      body: '在相同等级下，你在这个练习中的正确率比之前更高。依据近 {{dayCount}} 天的 {{sessionCount}} 次训练。',
     },
     lower: {
       title: '最近有所回落',
-      body: '在相同等级下，你在这个练习中的正确率比之前低。有起有落很常见。依据 {{sessionCount}} 次训练。',
+      body: '在相同等级下，你在这个练习中的正确率比之前低。有起有落很常见。依据近 {{dayCount}} 天的 {{sessionCount}} 次训练。',
     },
     noChange: {
       title: '暂无明显变化',
-      body: '在相同等级下，你在这个练习中的正确率仍在正常起伏的范围内。依据 {{sessionCount}} 次训练。',
+      body: '在相同等级下，你在这个练习中的正确率仍在正常起伏的范围内。依据近 {{dayCount}} 天的 {{sessionCount}} 次训练。',
     },
     method: {
       title: '这是怎么算出来的',

@@ -98,7 +98,7 @@ export function ChartCard(props: ChartCardProps) {
 const useStyles = createStylesHook((palette) => ({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   heading: { flex: 1 },
-  stepButton: { borderRadius: RADIUS.full, backgroundColor: palette.page },
+  stepButton: { borderRadius: RADIUS.full, backgroundColor: palette.inset },
   // `locationX` is relative to the touched view, which must therefore never be a label or a mark.
   plot: { pointerEvents: 'none' },
 }));

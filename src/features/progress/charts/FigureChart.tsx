@@ -13,11 +13,11 @@ import { listSeriesPoints, type Figure } from '@/domain/series';
 import { formatDate } from '@/i18n/format';
 
 import { formatDateTime } from '../labels';
-import { createValueAxis, PLOT_BOTTOM, PLOT_LEFT, PLOT_TOP } from './axes';
+import { createValueAxis, PLOT_LEFT } from './axes';
 import { ChartCard } from './ChartCard';
 import { createFigureFormat } from './figureFormats';
 import { REFERENCE_STROKE, type LegendEntry } from './Legend';
-import { Plot } from './Plot';
+import { Cursor, Plot } from './Plot';
 import { isDenseSeries, SeriesMarks } from './SeriesMarks';
 import { useChartWidth } from './useChartWidth';
 
@@ -102,8 +102,9 @@ export function FigureChart(props: FigureChartProps) {
   } else {
     captionParts.push(t('common.level', { level: session.level }));
   }
-  if (isDenseSeries(points))
+  if (isDenseSeries(points) && !format.isStepped) {
     legend.push({ label: t('progress.charts.average'), mark: 'line', color });
+  }
   if (reference) legend.push({ label: reference.label, mark: 'dashes', color: referenceColor });
   if (format.isLowerBetter) {
     legend.push({ label: t('progress.charts.lowerIsBetter'), icon: 'arrow-down' });
@@ -140,14 +141,7 @@ export function FigureChart(props: FigureChartProps) {
             {...REFERENCE_STROKE}
           />
         )}
-        <Line
-          x1={selectedX}
-          x2={selectedX}
-          y1={PLOT_TOP}
-          y2={PLOT_BOTTOM}
-          stroke={color}
-          opacity={0.35}
-        />
+        <Cursor x={selectedX} color={color} />
         <SeriesMarks
           id={figure}
           points={points}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, Path, Rect } from 'react-native-svg';
 
-import { useLanguage, usePalette, type ToneName } from '@/components/theme';
+import { useLanguage, usePalette } from '@/components/theme';
 import { getItem } from '@/domain/arrays';
 import type { ProgressSummary } from '@/domain/progress';
 import { formatDate } from '@/i18n/format';
@@ -13,7 +13,7 @@ import { formatMinutes } from '../labels';
 import { createValueAxis, PLOT_BOTTOM, PLOT_LEFT } from './axes';
 import { ChartCard } from './ChartCard';
 import { PARTIAL_OPACITY, REFERENCE_STROKE, type LegendEntry } from './Legend';
-import { Plot } from './Plot';
+import { Cursor, Plot } from './Plot';
 import { useChartWidth } from './useChartWidth';
 
 const MIN_AXIS_MINUTES = 5;
@@ -23,12 +23,11 @@ const MARKER_RADIUS = 2.5;
 
 interface MinutesChartProps {
   summary: ProgressSummary;
-  tone: ToneName;
   /** The daily goal counts all drills together, so one drill's chart has none. */
   hasGoal?: boolean;
 }
 
-export function MinutesChart({ summary, tone, hasGoal }: MinutesChartProps) {
+export function MinutesChart({ summary, hasGoal }: MinutesChartProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const palette = usePalette();
@@ -40,14 +39,13 @@ export function MinutesChart({ summary, tone, hasGoal }: MinutesChartProps) {
     chosenIndex ?? (latestActiveIndex < 0 ? days.length - 1 : latestActiveIndex);
   const selectedDay = getItem(days, selectedIndex);
 
-  const { color, tint } = palette.tones[tone];
+  const { color } = palette.tones.brand;
   const goalColor = palette.tones.caution.color;
   const minutes = days.map((day) => day.minutes);
   const goalsMin = hasGoal ? days.map((day) => day.goalMin) : [];
   const axis = createValueAxis([0, ...minutes, ...goalsMin], { minSpan: MIN_AXIS_MINUTES });
   const getX = scaleLinear([-0.5, days.length - 0.5], [PLOT_LEFT, width]);
-  const dayWidth = (width - PLOT_LEFT) / days.length;
-  const barWidth = dayWidth * BAR_WIDTH_SHARE;
+  const barWidth = (BAR_WIDTH_SHARE * (width - PLOT_LEFT)) / days.length;
   const goalPath = line()(
     goalsMin.flatMap((goalMin, index): [number, number][] => [
       [getX(index - 0.5), axis.getY(goalMin)],
@@ -87,13 +85,7 @@ export function MinutesChart({ summary, tone, hasGoal }: MinutesChartProps) {
         dates={days.map((day) => day.date)}
         getX={getX}
       >
-        <Rect
-          x={getX(selectedIndex - 0.5)}
-          width={dayWidth}
-          height={PLOT_BOTTOM}
-          rx={Math.min(dayWidth / 2, MAX_BAR_RADIUS)}
-          fill={tint}
-        />
+        <Cursor x={getX(selectedIndex)} color={color} />
         {days.map(
           (day, index) =>
             day.minutes > 0 && (

@@ -7,10 +7,22 @@ import { getItem } from '@/domain/arrays';
 import type { LocalDate } from '@/domain/calendar';
 import { formatDate } from '@/i18n/format';
 
-import { CHART_HEIGHT, findMiddleLabelIndex, PLOT_LEFT, type ValueAxis } from './axes';
+import {
+  CHART_HEIGHT,
+  findMiddleLabelIndex,
+  PLOT_BOTTOM,
+  PLOT_LEFT,
+  PLOT_TOP,
+  type ValueAxis,
+} from './axes';
 import { AXIS_LABEL_HEIGHT, AxisLabel } from './AxisLabel';
 
 const MIDDLE_LABEL_WIDTH = 80;
+
+/** The vertical line through the selected item. */
+export function Cursor({ x, color }: { x: number; color: string }) {
+  return <Line x1={x} x2={x} y1={PLOT_TOP} y2={PLOT_BOTTOM} stroke={color} opacity={0.35} />;
+}
 
 interface PlotProps {
   width: number;
@@ -31,7 +43,7 @@ export function Plot({ width, axis, unit, dates, outerLabels, getX, children }: 
   const palette = usePalette();
   const language = useLanguage();
   const isPercent = unit === '%';
-  const top = unit === undefined || isPercent ? 0 : SPACING.lg;
+  const top = unit === undefined || isPercent ? 0 : AXIS_LABEL_HEIGHT;
   const middleIndex = findMiddleLabelIndex(dates);
   const formatDateAt = (index: number) => formatDate(getItem(dates, index), language, 'short');
   // A long tick extends into the card's padding.

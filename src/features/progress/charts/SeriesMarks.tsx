@@ -23,6 +23,7 @@ interface SeriesMarksProps {
   getX: (index: number) => number;
   getY: (value: number) => number;
   color: string;
+  /** Draws steps, and never a moving average. */
   isStepped?: boolean;
 }
 
@@ -33,10 +34,11 @@ export const SeriesMarks = memo(function SeriesMarks(props: SeriesMarksProps) {
   const getX = (point: SeriesPoint) => props.getX(point.index);
   const getY = (point: SeriesPoint) => props.getY(point.value);
   const isDense = isDenseSeries(points);
-  const linePoints = isDense
-    ? computeMovingAverage(points, Math.ceil(points.length * AVERAGE_RADIUS_SHARE))
-    : points;
-  const curve = isStepped && !isDense ? curveStep : curveMonotoneX;
+  const linePoints =
+    isDense && !isStepped
+      ? computeMovingAverage(points, Math.ceil(points.length * AVERAGE_RADIUS_SHARE))
+      : points;
+  const curve = isStepped ? curveStep : curveMonotoneX;
   const formatDot = (point: SeriesPoint) =>
     `M${getX(point).toFixed(1)},${getY(point).toFixed(1)}h0.1`;
 
