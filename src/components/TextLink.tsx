@@ -22,6 +22,12 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginBottom: -SPACING.sm },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginBottom: -SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
   label: { flexShrink: 1 },
 });

@@ -9,13 +9,13 @@ import { DRILLS } from '@/content/drills';
 import { isScoredDrill, PILLARS, type Drill } from '@/domain/drill';
 import { findLatestCompleted } from '@/domain/history';
 import { formatAccuracy } from '@/i18n/format';
-import { useData } from '@/state/AppProvider';
+import { useFocusedData } from '@/state/useFocusedData';
 
 import { DrillRow } from './DrillRow';
 
 export function DrillsScreen() {
   const { t } = useTranslation();
-  const history = useData((state) => state.history);
+  const history = useFocusedData((state) => state.history);
 
   function formatLastScore(drill: Drill): string | null {
     const latest = findLatestCompleted(history, drill.id);

@@ -15,7 +15,8 @@ import { getLastChoices } from '@/domain/runChoices';
 import { suggestDrills } from '@/domain/suggestions';
 import { DrillRow } from '@/features/drills/DrillRow';
 import { formatDate } from '@/i18n/format';
-import { useData, useTime } from '@/state/AppProvider';
+import { useTime } from '@/state/AppProvider';
+import { useFocusedData } from '@/state/useFocusedData';
 
 import { CoachingCard } from './CoachingCard';
 import { GoalHero } from './GoalHero';
@@ -25,7 +26,7 @@ export function HomeScreen() {
   const language = useLanguage();
   const today = useTime((state) => state.today);
   const slot = useTime((state) => state.slot);
-  const history = useData((state) => state.history);
+  const history = useFocusedData((state) => state.history);
 
   function describeSuggestion(drill: Drill): string {
     const duration = t('common.minutes', { value: getLastChoices(drill, history).durationMin });

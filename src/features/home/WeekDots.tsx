@@ -5,13 +5,14 @@ import { AppText } from '@/components/AppText';
 import { LAKE_OVERLAY_COLORS, RADIUS } from '@/components/theme';
 import { addDays, getWeekdayIndex, listDates } from '@/domain/calendar';
 import { findDayLog } from '@/domain/dayLog';
-import { useData, useTime } from '@/state/AppProvider';
+import { useTime } from '@/state/AppProvider';
+import { useFocusedData } from '@/state/useFocusedData';
 
 /** Monday to Sunday of the current week, with the goal days filled. */
 export function WeekDots() {
   const { t } = useTranslation();
   const today = useTime((state) => state.today);
-  const dayLogs = useData((state) => state.history.dayLogs);
+  const dayLogs = useFocusedData((state) => state.history.dayLogs);
   const initials = t('common.weekdayInitials', { returnObjects: true });
   const days = listDates(addDays(today, -getWeekdayIndex(today)), 7).map((date) => ({
     date,

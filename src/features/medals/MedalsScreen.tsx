@@ -9,12 +9,12 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SPACING } from '@/components/theme';
 import type { CatalogMedal, MedalId } from '@/content/medals';
 import { groupItems } from '@/domain/arrays';
+import { useFocusedData } from '@/state/useFocusedData';
 
 import { MedalGrid } from './MedalGrid';
 import { MedalSheet } from './MedalSheet';
 import { listMedalStatuses } from './medalStatus';
 import { QUALIFYING_ACCURACY_TEXT } from './medalText';
-import { useFocusedHistory } from './useFocusedHistory';
 
 function getFamily(medal: CatalogMedal) {
   return medal.drillId === null ? medal.ruleType : 'drills';
@@ -22,7 +22,7 @@ function getFamily(medal: CatalogMedal) {
 
 export function MedalsScreen() {
   const { t } = useTranslation();
-  const history = useFocusedHistory();
+  const history = useFocusedData((state) => state.history);
   const statuses = useMemo(() => listMedalStatuses(history), [history]);
   // The selection outlives `isSheetOpen`, so that the sheet keeps its content while it closes.
   const [selectedId, setSelectedId] = useState<MedalId>();

@@ -9,12 +9,12 @@ import { findDrill } from '@/content/drills';
 import { getFirstDate, hasEnded, type RangeDayCount } from '@/domain/progress';
 import { formatDate } from '@/i18n/format';
 import { useTime } from '@/state/AppProvider';
+import { useFocusedData } from '@/state/useFocusedData';
 
 import { DrillFilterSheet } from './DrillFilterSheet';
 import { FilterBar } from './FilterBar';
 import { NoHistory } from './placeholders';
 import { ProgressContent } from './ProgressContent';
-import { useFocusedData } from './useFocusedData';
 
 const DEFAULT_DAY_COUNT = 30;
 

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-import { useData, useRuntime } from '@/state/AppProvider';
-import type { DataState } from '@/state/dataStore';
+import { useData, useRuntime } from './AppProvider';
+import type { DataState } from './dataStore';
 
 /**
  * Like `useData`, but keeps its last selection while the screen is unfocused. A tab stays mounted
