@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { test as base, expect, type Page } from '@playwright/test';
@@ -7,7 +7,7 @@ import type { Language } from '@/domain/records';
 
 import { createStorageDump, type DumpContents } from '../../dev/storageDump';
 import { listControlFaults } from './controlAudit';
-import { applyFontScale } from './fontScale';
+import { applyFontScale, replaceFontScale } from './fontScale';
 
 export { expect };
 
@@ -51,7 +51,7 @@ export const test = base.extend<ProfileOptions & Fixtures>({
   locale: ({ language }, provide) => provide(language === 'zh' ? 'zh-CN' : 'en-US'),
 
   // The preview is served from disk, and any other request or page error fails the test.
-  async page({ page, baseURL }, provide) {
+  async page({ page, baseURL, fontScale }, provide) {
     const faults: string[] = [];
     page.on('pageerror', (error) => faults.push(error.message));
     await page.route('**', (route) => {
@@ -62,6 +62,10 @@ export const test = base.extend<ProfileOptions & Fixtures>({
       }
       const filePath = path.join(PREVIEW_DIRECTORY, decodeURIComponent(url.pathname));
       const isFile = path.extname(filePath) !== '' && existsSync(filePath);
+      if (fontScale !== 1 && filePath.endsWith('.js')) {
+        const body = replaceFontScale(readFileSync(filePath, 'utf8'), fontScale);
+        return route.fulfill({ body, contentType: 'text/javascript; charset=utf-8' });
+      }
       return route.fulfill({
         path: isFile ? filePath : path.join(PREVIEW_DIRECTORY, 'index.html'),
       });

@@ -17,3 +17,8 @@ export function applyFontScale(fontScale: number): void {
     element.dataset.scaled = 'true';
   }
 }
+
+/** Makes `useWindowDimensions` in the served `bundle` report `fontScale`; on the web it is always 1. */
+export function replaceFontScale(bundle: string, fontScale: number): string {
+  return bundle.replaceAll('{fontScale:1,', `{fontScale:${fontScale},`);
+}
