@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
 
+import { createBrowserFiles } from './files';
 import { createBrowserReminders } from './reminders';
 import { createBrowserTimePicker } from './timePicker';
 
@@ -7,6 +8,7 @@ import { createBrowserTimePicker } from './timePicker';
 export function createBrowserServices(deviceServices: Services): Services {
   return {
     ...deviceServices,
+    files: createBrowserFiles(),
     reminders: createBrowserReminders(),
     timePicker: createBrowserTimePicker(),
   };

@@ -4,14 +4,19 @@ import type { HistoryTables } from '@/domain/history';
 import type { Session, Settings, Trial } from '@/domain/records';
 import type { StorageService } from '@/services/storage';
 
+import { DraftGeneration } from './draftGeneration';
 import {
-  FORMAT_VERSION,
+  findHighestGeneration,
+  findManifestGeneration,
+  readManifestGeneration,
+  removeGenerations,
+  writeManifest,
+} from './generations';
+import {
   getDocumentKey,
   getSessionsDocumentName,
   getTrialsDocumentName,
   isAppKey,
-  MANIFEST_KEY,
-  manifestSchema,
   SESSIONS_PREFIX,
   TRIALS_PREFIX,
   type DocumentName,
@@ -54,6 +59,8 @@ export class Database {
   private readonly staged = new Map<DocumentName, StagedDocument>();
   /** The records that each document held when it was last read or written. */
   private readonly written = new Map<DocumentName, readonly unknown[]>();
+  /** The generation of the newest draft. A number is never reused while the app runs. */
+  private draftGeneration = 0;
   private queueTail: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly storage: StorageService) {}
@@ -65,8 +72,7 @@ export class Database {
       const keys = await this.storage.listKeys();
       this.hasManifest = keys.some(isAppKey);
       if (!this.hasManifest) return this.adoptGeneration(FIRST_GENERATION, createEmptyDocuments());
-      const [manifestText] = await this.storage.getValues([MANIFEST_KEY]);
-      const { generation } = manifestSchema.parse(JSON.parse(manifestText ?? 'null'));
+      const generation = await readManifestGeneration(this.storage);
       return this.adoptGeneration(generation, await readDocuments(this.storage, keys, generation));
     });
   }
@@ -107,6 +113,65 @@ export class Database {
     });
   }
 
+  /** Returns the JSON of a session's trials, staged or stored; null if it has none. */
+  async readTrialsText(sessionId: string): Promise<string | null> {
+    const name = getTrialsDocumentName(sessionId);
+    const staged = this.staged.get(name);
+    if (staged) return JSON.stringify(staged.records);
+    if (this.generation === null) throw new Error(`cannot read ${name} before load() succeeds`);
+    const [text] = await this.storage.getValues([getDocumentKey(this.generation, name)]);
+    return text ?? null;
+  }
+
+  /** Opens an empty generation, also after a failed `load`. Only the newest draft may be used. */
+  createDraft(): Promise<DraftGeneration> {
+    return this.enqueue(async () => {
+      await this.ensureManifest();
+      const highestGeneration = await findHighestGeneration(this.storage);
+      this.draftGeneration = Math.max(highestGeneration, this.draftGeneration) + 1;
+      return new DraftGeneration(this.storage, this.draftGeneration);
+    });
+  }
+
+  /**
+   * Writes `data` to `draft` and switches the manifest to it, which drops the staged changes. A
+   * failure, a kill or an abort before the switch leaves the current generation as it was.
+   */
+  commitDraft(draft: DraftGeneration, data: StoredData, signal?: AbortSignal): Promise<StoredData> {
+    return this.enqueue(async () => {
+      const documents = await draft.writeTables(data.settings, data);
+      if (signal?.aborted) throw new Error(`commit of generation ${draft.generation} was aborted`);
+      await writeManifest(this.storage, draft.generation);
+      this.hasManifest = true;
+      return this.adoptGeneration(draft.generation, documents);
+    });
+  }
+
+  /** Frees the space of an uncommitted draft. What a failure leaves is removed at a later launch. */
+  async discardDraft(draft: DraftGeneration): Promise<void> {
+    // A manifest write can report a failure and still have taken effect.
+    if ((await findManifestGeneration(this.storage)) === draft.generation) return;
+    await removeGenerations(this.storage, (generation) => generation === draft.generation);
+  }
+
+  /** Removes superseded data and the drafts of earlier launches, unless `load` has failed. */
+  removeOtherGenerations(): Promise<void> {
+    return removeGenerations(
+      this.storage,
+      (generation) =>
+        this.generation !== null &&
+        generation !== this.generation &&
+        generation !== this.draftGeneration,
+    );
+  }
+
+  /** A fresh install writes its manifest first: data keys without one count as unreadable. */
+  private async ensureManifest(): Promise<void> {
+    if (this.hasManifest || this.generation === null) return;
+    await writeManifest(this.storage, this.generation);
+    this.hasManifest = true;
+  }
+
   private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.queueTail.then(task);
     this.queueTail = result.catch(() => undefined);
@@ -132,11 +197,7 @@ export class Database {
     if (changedRecords.length === 0 && records.length === writtenRecords.length) return;
     changedRecords.forEach((record) => schema.parse(record));
 
-    if (!this.hasManifest) {
-      const manifest = { formatVersion: FORMAT_VERSION, generation };
-      await this.storage.setValue(MANIFEST_KEY, JSON.stringify(manifest));
-      this.hasManifest = true;
-    }
+    await this.ensureManifest();
     const value = name === 'settings' ? records[0] : records;
     await this.storage.setValue(getDocumentKey(generation, name), JSON.stringify(value));
     this.written.set(name, records);

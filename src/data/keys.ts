@@ -32,6 +32,11 @@ export function getGenerationPrefix(generation: number): string {
   return `${KEY_PREFIX}${generation}:`;
 }
 
+/** Returns 0, which no generation has, for the manifest and for a key of another library. */
+export function getKeyGeneration(key: string): number {
+  return isAppKey(key) ? parseInt(key.slice(KEY_PREFIX.length), 10) || 0 : 0;
+}
+
 export function getDocumentKey(generation: number, name: DocumentName): string {
   return getGenerationPrefix(generation) + name;
 }

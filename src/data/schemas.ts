@@ -19,8 +19,11 @@ import {
 
 const MAX_SESSION_SEC = 15 * 60;
 
-const idSchema = z.string().check(z.minLength(1), z.maxLength(128));
-const timestampSchema = z.iso.datetime({ offset: true });
+// A session id ends a storage key. Native code could truncate or replace any character outside
+// printable ASCII, and so map two ids to one key.
+const idSchema = z.string().check(z.regex(/^[ -~]{1,128}$/));
+// Years 1000–2999 only: date arithmetic near year 0 or 9999 leaves the four-digit form.
+export const timestampSchema = z.iso.datetime({ offset: true }).check(z.regex(/^[12]/));
 const shareSchema = z.number().check(z.gte(0), z.lte(1));
 const countSchema = z.int().check(z.gte(0));
 const goalMinSchema = z.int().check(z.gte(MIN_GOAL_MIN), z.lte(MAX_GOAL_MIN));

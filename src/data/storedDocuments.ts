@@ -43,7 +43,7 @@ export function createEmptyDocuments(): StoredDocuments {
 }
 
 /** Parses `text` into its field of `documents`; throws if it is not a valid document `name`. */
-export function parseDocument(documents: StoredDocuments, name: DocumentName, text: string): void {
+function parseDocument(documents: StoredDocuments, name: DocumentName, text: string): void {
   if (name === 'settings') {
     documents.settings = settingsSchema.parse(JSON.parse(text));
   } else if (name === 'medalAwards') {

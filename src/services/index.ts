@@ -1,6 +1,7 @@
 import { createAudioAdapter, type AudioService } from './audio';
 import { createClockAdapter, type ClockService } from './clock';
 import { createDeviceAdapter, type DeviceService } from './device';
+import { createFilesAdapter, type FilesService } from './files';
 import { createHapticsAdapter, type HapticsService } from './haptics';
 import { createLifecycleAdapter, type LifecycleService } from './lifecycle';
 import { createRemindersAdapter, type RemindersService } from './reminders';
@@ -12,6 +13,7 @@ export interface Services {
   audio: AudioService;
   clock: ClockService;
   device: DeviceService;
+  files: FilesService;
   haptics: HapticsService;
   lifecycle: LifecycleService;
   reminders: RemindersService;
@@ -24,6 +26,7 @@ export function createDeviceServices(): Services {
     audio: createAudioAdapter(),
     clock: createClockAdapter(),
     device: createDeviceAdapter(),
+    files: createFilesAdapter(),
     haptics: createHapticsAdapter(),
     lifecycle: createLifecycleAdapter(),
     reminders: createRemindersAdapter(),

@@ -3,6 +3,9 @@ import { createI18n } from '@/i18n';
 import type { Services } from '@/services';
 
 import { createDataStore } from './dataStore';
+import { createExportStore } from './exportStore';
+import { createImportStore } from './importStore';
+import { startLaunchCleanup } from './launchCleanup';
 import { startReminderSync } from './reminderSync';
 import { createTimeStore } from './timeStore';
 
@@ -12,6 +15,8 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 export function createAppRuntime(services: Services) {
   const database = new Database(services.storage);
   const dataStore = createDataStore(services, database);
+  const exportStore = createExportStore(services, database, dataStore);
+  const importStore = createImportStore(services, database, dataStore);
   const timeStore = createTimeStore(services);
   const i18n = createI18n(dataStore.getState().settings.language);
 
@@ -20,6 +25,7 @@ export function createAppRuntime(services: Services) {
     const stopFunctions = [
       timeStore.getState().startRefresh(),
       startReminderSync(services, dataStore, i18n),
+      startLaunchCleanup(services, database),
       dataStore.subscribe(({ settings }) => {
         if (settings.language !== i18n.language) void i18n.changeLanguage(settings.language);
       }),
@@ -32,5 +38,5 @@ export function createAppRuntime(services: Services) {
     return () => stopFunctions.forEach((stop) => stop());
   }
 
-  return { services, dataStore, timeStore, i18n, startRuntime };
+  return { services, dataStore, exportStore, importStore, timeStore, i18n, startRuntime };
 }

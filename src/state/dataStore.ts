@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Database, StoredData } from '@/data/database';
+import type { DraftGeneration } from '@/data/draftGeneration';
 import {
   abandonIfUnfinished,
   applyGoal,
@@ -28,6 +29,10 @@ export interface DataState {
   /** Stores a checkpoint or the final state of a session. */
   saveSession(session: Session, trials: readonly Trial[]): void;
   flushChanges(): Promise<void>;
+  /** Makes `data` and the trials in `draft` the only data. Rejects with nothing changed. */
+  replaceData(draft: DraftGeneration, data: StoredData, signal?: AbortSignal): Promise<void>;
+  /** Returns the app to first launch. Rejects with nothing changed. */
+  deleteAllData(): Promise<void>;
 }
 
 export type DataStore = ReturnType<typeof createDataStore>;
@@ -106,6 +111,15 @@ export function createDataStore({ clock, device }: Services, database: Database)
         } catch {
           set({ hasSaveFailed: true });
         }
+      },
+
+      async replaceData(draft, data, signal) {
+        openStoredData(await database.commitDraft(draft, data, signal));
+        void database.removeOtherGenerations();
+      },
+
+      async deleteAllData() {
+        await get().replaceData(await database.createDraft(), { ...emptyTables, settings: null });
       },
     };
   });

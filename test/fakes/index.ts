@@ -1,6 +1,7 @@
 import { FakeAudio } from './audio';
 import { FakeClock } from './clock';
 import { FakeDevice } from './device';
+import { FakeFiles } from './files';
 import { FakeHaptics } from './haptics';
 import { FakeLifecycle } from './lifecycle';
 import { FakeReminders } from './reminders';
@@ -12,6 +13,7 @@ function createDefaultServices() {
     audio: new FakeAudio(),
     clock: new FakeClock(),
     device: new FakeDevice(),
+    files: new FakeFiles(),
     haptics: new FakeHaptics(),
     lifecycle: new FakeLifecycle(),
     reminders: new FakeReminders(),

@@ -9,6 +9,8 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SegmentBar } from '@/components/SegmentBar';
 import { SPACING } from '@/components/theme';
+import { useImport } from '@/features/backup/backupHooks';
+import { RestoreScreen } from '@/features/backup/RestoreScreen';
 import { GoalSettingCard } from '@/features/settings/GoalSettingCard';
 import { LanguageCard } from '@/features/settings/LanguageCard';
 import { RemindersCard } from '@/features/settings/RemindersCard';
@@ -28,9 +30,12 @@ export function OnboardingScreen() {
   const { clock } = useServices();
   const updateSettings = useData((state) => state.updateSettings);
   const [stepNumber, setStepNumber] = useState(0);
+  const isRestoring = useImport((state) => state.phase.name !== 'idle');
+  const startImport = useImport((state) => state.startImport);
 
   const step = STEPS[stepNumber - 1];
   if (!step) return <WelcomeStep onAgree={() => setStepNumber(1)} />;
+  if (isRestoring) return <RestoreScreen />;
 
   // The acceptance is stored last, because storing it leaves first launch.
   function finishStep() {
@@ -57,7 +62,19 @@ export function OnboardingScreen() {
           </View>
         </View>
       }
-      footer={<Button testID="continue-button" label={t('common.continue')} onPress={finishStep} />}
+      footer={
+        <>
+          <Button testID="continue-button" label={t('common.continue')} onPress={finishStep} />
+          {stepNumber === 1 && (
+            <Button
+              testID="import-button"
+              emphasis="plain"
+              label={t('backup.restore.title')}
+              onPress={startImport}
+            />
+          )}
+        </>
+      }
     >
       <View style={styles.introduction}>
         <RipplePicture icon={step.icon} />

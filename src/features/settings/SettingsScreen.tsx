@@ -8,6 +8,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
+import { DataSection } from '@/features/backup/DataSection';
 import { useServices } from '@/state/AppProvider';
 
 import { FeedbackCard } from './FeedbackCard';
@@ -27,6 +28,8 @@ export function SettingsScreen() {
       <FeedbackCard />
       <SectionLabel title={t('common.language')} />
       <LanguageCard />
+      <SectionLabel title={t('settings.sections.data')} />
+      <DataSection />
       <SectionLabel title={t('settings.sections.about')} />
       <Card isList>
         <ListRow

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ProgressBar } from '@/components/ProgressBar';
+import { SPACING } from '@/components/theme';
+
+export function TransferProgress({ label, fraction }: { label: string; fraction: number }) {
+  const percent = Math.floor(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.container}
+    >
+      <View style={styles.line}>
+        <AppText variant="bodyStrong" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText tone="neutral" isNumeric>
+          {percent}%
+        </AppText>
+      </View>
+      <ProgressBar fraction={fraction} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+});
