@@ -34,7 +34,7 @@ async function waitForSheet(page: Page, testID: string): Promise<void> {
   await page.waitForTimeout(SHEET_ANIMATION_MS);
 }
 
-/** Makes a time slice end at every step, so that a transfer waits for the frozen clock. */
+/** Makes the time slices end within a few steps, so that a transfer waits for the frozen clock. */
 async function stallTransfers(page: Page): Promise<void> {
   await freezeClock(page);
   await page.evaluate(() => {
@@ -46,7 +46,9 @@ async function stallTransfers(page: Page): Promise<void> {
 test('import', async ({ page, language, openApp, saveScreenshot }) => {
   const text = createBackupText(language);
   await openApp('/settings', { contents: CONTENTS });
-  await page.getByTestId('library-row').scrollIntoViewIfNeeded();
+  await page
+    .getByTestId('import-button')
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await saveScreenshot('backup-settings');
 
   await chooseFile(page, text.replace('"level":1', '"level":11'));

@@ -11,7 +11,7 @@ import type { ExportFile } from '@/services/files';
 import { getCurrentTimestamp } from './currentTime';
 import type { DataStore } from './dataStore';
 
-export type ExportPhase =
+type ExportPhase =
   | { name: 'idle' | 'failed' }
   | { name: 'running'; fraction: number }
   /** The file was shared without `omittedCount` unreadable documents or records. */

@@ -16,7 +16,7 @@ import type { DataStore } from './dataStore';
 
 export type ImportMode = 'replace' | 'merge';
 
-export type ImportPhase =
+type ImportPhase =
   | { name: 'idle' }
   | { name: 'reading' | 'committing'; fraction: number }
   | { name: 'preview' }

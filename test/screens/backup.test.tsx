@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { listGenerations, LOCAL_CONTENTS, readSortedTables } from '../backup/harness';
 import { chooseFile, deleteAllData, waitForSheet } from '../backup/screenSteps';
@@ -36,7 +37,7 @@ describe('Import', () => {
   test('the preview shows the date range and the counts', async () => {
     await chooseFile(await launchSettings(), BACKUP_V1_TEXT);
     expect(screen.getByTestId('backup-summary')).toHaveTextContent(
-      /^Dec 31, 2026 – Jan 2, 2027.*3Sessions4Trials3Days1Medals$/,
+      /^Dec 31, 2026 – Jan 2, 2027.*3Sessions4Trials3Days1Medal$/,
     );
   });
 
@@ -132,6 +133,14 @@ describe('Delete all', () => {
     expect(countSessions(storage)).toBe(1);
   });
 
+  test('with the keyboard open, the sheet shrinks to the field and the button', async () => {
+    await launchSettings();
+    await pressControl('delete-all-button');
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
+    expect(screen.queryByTestId('export-first-button')).toBeNull();
+    expect(screen.getByLabelText('Type DELETE to confirm')).toBeOnTheScreen();
+  });
+
   test('the sheet offers an export first', async () => {
     const { files } = await launchSettings();
     await pressControl('delete-all-button');
@@ -209,8 +218,15 @@ describe('the recovery screen', () => {
     const { files, storage } = await launchRecovery();
     await pressControl('export-button');
     expect(JSON.parse(files.sharedFiles[0]!.text).sessions).toHaveLength(2);
-    expect(screen.getByText('This backup is incomplete')).toBeOnTheScreen();
+    expect(screen.getByText('Partial export')).toBeOnTheScreen();
     expect(storage.writeCount).toBe(0);
+  });
+
+  test("the preview of a file does not show an earlier export's warning", async () => {
+    const services = await launchRecovery();
+    await pressControl('export-button');
+    await chooseFile(services, BACKUP_V1_TEXT);
+    expect(screen.queryByText('Partial export')).toBeNull();
   });
 
   test('a restore opens Home with the data', async () => {

@@ -47,7 +47,7 @@ export function BackupSummaryPanel() {
               {formatCount(summary[name])}
             </AppText>
             <AppText variant="caption" tone="brand">
-              {t(`backup.preview.counts.${name}`)}
+              {t(`backup.preview.counts.${name}`, { count: summary[name] })}
             </AppText>
           </View>
         ))}

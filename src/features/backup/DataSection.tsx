@@ -9,7 +9,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { ListRow } from '@/components/ListRow';
 import { SPACING } from '@/components/theme';
 
-import { useImport, useIsExporting, useTransferReset } from './backupHooks';
+import { useImport, useImportStart, useIsExporting, useTransferReset } from './backupHooks';
 import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';
 import { ImportSheet } from './ImportSheet';
@@ -19,7 +19,7 @@ import { ImportOutcome, ImportProgress } from './ImportStatus';
 export function DataSection() {
   const { t } = useTranslation();
   const isReading = useImport((state) => state.phase.name === 'reading');
-  const startImport = useImport((state) => state.startImport);
+  const startImport = useImportStart();
   const isBusy = useIsExporting() || isReading;
   const resetTransfers = useTransferReset();
 

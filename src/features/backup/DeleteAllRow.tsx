@@ -13,6 +13,7 @@ import { useData } from '@/state/AppProvider';
 
 import { useIsExporting, useTransferReset } from './backupHooks';
 import { ExportFirstRow } from './ExportRow';
+import { useKeyboardVisibility } from './useKeyboardVisibility';
 
 /** The same in both languages. */
 const CONFIRMATION_WORD = 'DELETE';
@@ -21,12 +22,14 @@ function ConfirmationForm({ onConfirm }: { onConfirm: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isExporting = useIsExporting();
+  const isKeyboardVisible = useKeyboardVisibility();
   const [text, setText] = useState('');
   const label = t('backup.delete.fieldLabel', { word: CONFIRMATION_WORD });
+  // Above the keyboard, a small phone has room for only the field and the button.
   return (
     <>
-      <AppText>{t('backup.delete.warning')}</AppText>
-      <ExportFirstRow />
+      {!isKeyboardVisible && <AppText>{t('backup.delete.warning')}</AppText>}
+      {(!isKeyboardVisible || isExporting) && <ExportFirstRow />}
       <View style={styles.field}>
         <AppText variant="captionStrong">{label}</AppText>
         <TextInput

@@ -35,7 +35,7 @@ export function ExportRow(rowProps: ExportRowProps) {
     );
   }
   return (
-    <View>
+    <View style={phase.name !== 'idle' && styles.rowWithNotice}>
       <ListRow
         {...rowProps}
         leading={badge}
@@ -76,6 +76,7 @@ export function ExportFirstRow() {
 }
 
 const styles = StyleSheet.create({
+  rowWithNotice: { gap: SPACING.xs, paddingBottom: SPACING.sm },
   progressRow: {
     flexDirection: 'row',
     alignItems: 'center',

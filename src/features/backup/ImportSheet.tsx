@@ -17,10 +17,9 @@ function isSheetOpen({ phase }: ImportState): boolean {
   return phase.name === 'preview' || phase.name === 'committing';
 }
 
-function ModeChoice({ mode }: { mode: ImportMode }) {
+function ModeChoice({ mode, disabled }: { mode: ImportMode; disabled: boolean }) {
   const { t } = useTranslation();
   const commitImport = useImport((state) => state.commitImport);
-  const isExporting = useIsExporting();
   const note = t(`backup.preview.${mode}Note`);
   return (
     <View style={styles.choice}>
@@ -30,7 +29,7 @@ function ModeChoice({ mode }: { mode: ImportMode }) {
         accessibilityHint={note}
         emphasis={mode === 'merge' ? 'filled' : 'tinted'}
         tone={mode === 'merge' ? 'brand' : 'destructive'}
-        disabled={isExporting}
+        disabled={disabled}
         onPress={() => commitImport(mode)}
       />
       <AppText variant="caption" tone="neutral" isCentered>
@@ -46,6 +45,7 @@ export function ImportSheet() {
   const { importStore } = useRuntime();
   const isOpen = useImport(isSheetOpen);
   const isCommitting = useImport((state) => state.phase.name === 'committing');
+  const isBusy = useIsExporting() || isCommitting;
   const resetTransfers = useTransferReset();
 
   // The sheet also reports the close that follows a finished import, whose outcome must stay.
@@ -56,15 +56,9 @@ export function ImportSheet() {
   return (
     <Sheet isOpen={isOpen} title={t('backup.preview.title')} onClose={handleClose}>
       <BackupSummaryPanel />
-      {isCommitting ? (
-        <ImportProgress />
-      ) : (
-        <>
-          <ExportFirstRow />
-          <ModeChoice mode="merge" />
-          <ModeChoice mode="replace" />
-        </>
-      )}
+      {isCommitting ? <ImportProgress /> : <ExportFirstRow />}
+      <ModeChoice mode="merge" disabled={isBusy} />
+      <ModeChoice mode="replace" disabled={isBusy} />
     </Sheet>
   );
 }

@@ -21,9 +21,10 @@ export function ImportProgress() {
       <TransferProgress label={t(`backup.import.${phase.name}`)} fraction={phase.fraction} />
       <Button
         testID="cancel-import-button"
-        emphasis="tinted"
+        emphasis="plain"
         label={t('common.cancel')}
         onPress={resetImport}
+        style={styles.cancelButton}
       />
     </View>
   );
@@ -66,4 +67,7 @@ export function ImportOutcome() {
   );
 }
 
-const styles = StyleSheet.create({ progress: { gap: SPACING.lg, paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  cancelButton: { paddingHorizontal: SPACING.sm },
+});

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { useData } from '@/state/AppProvider';
 
-import { useImport, useIsExporting, useTransferReset } from './backupHooks';
+import { useImport, useImportStart, useIsExporting, useTransferReset } from './backupHooks';
 import { DeleteAllRow } from './DeleteAllRow';
 import { ExportRow } from './ExportRow';
 import { RestoreScreen } from './RestoreScreen';
@@ -19,7 +19,7 @@ export function RecoveryScreen() {
   const { t } = useTranslation();
   const loadData = useData((state) => state.loadData);
   const isRestoring = useImport((state) => state.phase.name !== 'idle');
-  const startImport = useImport((state) => state.startImport);
+  const startImport = useImportStart();
   const isExporting = useIsExporting();
   const resetTransfers = useTransferReset();
 

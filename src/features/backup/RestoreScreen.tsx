@@ -14,8 +14,8 @@ import { ExportFirstRow } from './ExportRow';
 import { ImportOutcome, ImportProgress } from './ImportStatus';
 
 /**
- * Takes the place of first launch or the recovery screen while an import is in progress. It is not
- * a sheet, because a restore replaces the screen that would present it.
+ * Replaces first launch or the recovery screen while an import is in progress. It is not
+ * a sheet, because a restore unmounts the screen that would present it.
  */
 export function RestoreScreen() {
   const { t } = useTranslation();

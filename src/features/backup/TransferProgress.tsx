@@ -30,7 +30,13 @@ export function TransferProgress({ label, fraction }: { label: string; fraction:
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
+  container: { flex: 1, gap: SPACING.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
 });

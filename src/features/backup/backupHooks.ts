@@ -18,6 +18,16 @@ export function useIsExporting(): boolean {
   return useExport((state) => state.phase.name === 'running');
 }
 
+/** Returns a function that opens the picker. An export's notice would seem to be about the file. */
+export function useImportStart(): () => void {
+  const resetExport = useExport((state) => state.resetExport);
+  const startImport = useImport((state) => state.startImport);
+  return () => {
+    resetExport();
+    void startImport();
+  };
+}
+
 /** Returns a function that aborts any transfer and clears its outcome. */
 export function useTransferReset(): () => void {
   const resetExport = useExport((state) => state.resetExport);
