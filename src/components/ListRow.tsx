@@ -5,6 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SPACING, type ToneName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useCompactLayout } from './useCompactLayout';
 
 interface ListRowProps extends TouchableProps {
   title: string;
@@ -19,9 +20,10 @@ interface ListRowProps extends TouchableProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, value, tone, leading, trailing, style, ...touchableProps } = props;
+  const isCompact = useCompactLayout();
   return (
     <Touchable {...touchableProps} style={[styles.row, style]}>
-      {leading}
+      {!isCompact && leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" tone={tone} style={styles.title}>

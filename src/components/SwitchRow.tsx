@@ -1,18 +1,25 @@
 import type { ComponentProps } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { ListRow } from './ListRow';
-import { LIGHT_PALETTE, usePalette } from './theme';
+import { createStylesHook, RADIUS } from './theme';
+
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 4;
 
 interface SwitchRowProps extends ComponentProps<typeof ListRow> {
   isOn: boolean;
   onToggle: (isOn: boolean) => void;
 }
 
-/** The whole row is the control; the switch only draws its state. */
+/** The whole row is the control; the track and thumb only draw its state. */
 export function SwitchRow({ isOn, onToggle, ...rowProps }: SwitchRowProps) {
-  const palette = usePalette();
-  const trackColor = { false: palette.secondaryText, true: palette.tones.brand.color };
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
   return (
     <ListRow
       {...rowProps}
@@ -20,10 +27,27 @@ export function SwitchRow({ isOn, onToggle, ...rowProps }: SwitchRowProps) {
       aria-checked={isOn}
       onPress={() => onToggle(!isOn)}
       trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch value={isOn} trackColor={trackColor} thumbColor={LIGHT_PALETTE.card} />
+        <View style={[styles.track, isOn && styles.onTrack]}>
+          <Animated.View style={[styles.thumb, isOn && styles.onThumb, thumbStyle]} />
         </View>
       }
     />
   );
 }
+
+const useStyles = createStylesHook((palette) => ({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: RADIUS.full,
+    backgroundColor: palette.inset,
+  },
+  onTrack: { backgroundColor: palette.tones.brand.color },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.full,
+    backgroundColor: palette.secondaryText,
+  },
+  onThumb: { backgroundColor: palette.inverseText },
+}));

@@ -1,5 +1,5 @@
 import { buildGoalSession, buildSession, buildTestHistory } from '@test/support/records';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   abandonIfUnfinished,

@@ -8,6 +8,7 @@ import { DrillTile } from '@/components/artwork/DrillTile';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { createStylesHook, RADIUS, SPACING } from '@/components/theme';
+import { useCompactLayout } from '@/components/useCompactLayout';
 import type { DrillId } from '@/domain/drill';
 import { createRunHref } from '@/features/run/runRoute';
 
@@ -29,6 +30,7 @@ export const DrillRow = memo(function DrillRow({
 }: DrillRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useCompactLayout();
   const name = t(`drills.names.${drillId}`);
   const scoreLabel = score ? t('drills.lastScore', { score }) : t('drills.neverPlayed');
   return (
@@ -37,10 +39,11 @@ export const DrillRow = memo(function DrillRow({
         testID={`${testIdPrefix}-row-${drillId}`}
         aria-label={score === undefined ? undefined : `${name}, ${subtitle}, ${scoreLabel}`}
         title={name}
-        subtitle={subtitle}
+        subtitle={isCompact && score ? `${subtitle} · ${score}` : subtitle}
         leading={<DrillTile drillId={drillId} />}
         trailing={
-          score !== undefined && (
+          score !== undefined &&
+          !isCompact && (
             <AppText
               variant="bodyStrong"
               tone={score ? undefined : 'neutral'}

@@ -1,6 +1,6 @@
 import { idleParticipant, perfectParticipant } from '@test/participants/participants';
 import { simulateRun, startSimulation } from '@test/participants/simulation';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createRange } from '../../arrays';
 import { createRandomGenerator } from '../../random';
