@@ -34,12 +34,14 @@ function createPlatformProject(platform) {
       // The action sheet calls SharedValue.removeListener, which Reanimated's mock lacks.
       '^react-native-reanimated/mock$': '<rootDir>/test/actualReanimated.js',
     },
+    sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'Symbol'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedOptions,

@@ -9,7 +9,7 @@ export function getItem<Item>(items: readonly Item[], index: number): Item {
 
 /** Returns the integers from 0 to `length - 1`. */
 export function createRange(length: number): number[] {
-  return Array.from({ length }, (_, index) => index);
+  return repeatItem(0, length).map((_, index) => index);
 }
 
 export function repeatItem<Item>(item: Item, count: number): Item[] {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/components/theme';
@@ -24,19 +24,19 @@ export function DrillStage({ drillId, run, snapshot }: DrillStageProps) {
   const area = useDrillArea();
   const [explanationHeight, setExplanationHeight] = useState(0);
   const scale = errorKind === null ? 1 : 1 - (explanationHeight + SPACING.md) / area.height;
+  // Measuring an onset changes the snapshot but not the state, and must not draw the view again.
+  const drillView = useMemo(
+    () => (
+      <DrillView state={drillState} variant={variant} area={area} getActiveMs={run.getActiveMs} />
+    ),
+    [DrillView, area, drillState, run, variant],
+  );
 
   return (
     <>
       <View style={[styles.view, { transform: [{ scale }] }]}>
         <ClockRunningContext value={status === 'running'}>
-          <TouchSurface onResponse={run.submitResponse}>
-            <DrillView
-              state={drillState}
-              variant={variant}
-              area={area}
-              getActiveMs={run.getActiveMs}
-            />
-          </TouchSurface>
+          <TouchSurface onResponse={run.submitResponse}>{drillView}</TouchSurface>
         </ClockRunningContext>
       </View>
       {errorKind !== null && (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { navigateBack } from '@/components/navigation';
 import { useSoundLoop } from '@/features/sound/useSoundLoop';
@@ -33,8 +33,8 @@ export function RunController({ plan }: { plan: RunPlan }) {
 
   const isAudible = variant !== undefined && variant === drill.audibleVariant;
   const clipIds = useMemo(() => task.listClipIds?.(variant) ?? [], [task, variant]);
-  const hasSession = !isPractice && drillState !== null;
   const hasEnded = status === 'completed' || status === 'abandoned';
+  const hasUnfinishedSession = !isPractice && drillState !== null && !hasEnded;
 
   function selectSilentVariant() {
     run.setVariant(drill.variants?.[0]);
@@ -46,11 +46,11 @@ export function RunController({ plan }: { plan: RunPlan }) {
     selectSilentVariant();
   }
 
-  function requestQuit() {
-    if (!hasSession) return navigateBack();
+  const requestQuit = useCallback(() => {
+    if (!hasUnfinishedSession) return navigateBack();
     run.pause();
     setIsConfirmingQuit(true);
-  }
+  }, [hasUnfinishedSession, run]);
 
   function resumeRun() {
     setIsConfirmingQuit(false);
@@ -59,7 +59,7 @@ export function RunController({ plan }: { plan: RunPlan }) {
 
   useSoundLoop(plan.sound, isLive);
   useCuePlayback(run, clipIds, isLive, handleClipError);
-  usePreventRemove(hasSession && !hasEnded, requestQuit);
+  usePreventRemove(hasUnfinishedSession, requestQuit);
 
   useEffect(() => {
     if (status === 'ready' && !isAudible && !plan.isFirstPlay) run.start();
@@ -116,7 +116,7 @@ export function RunController({ plan }: { plan: RunPlan }) {
     }
   }
 
-  const practiceFraction = snapshot.scoredRoundCount / task.practiceRoundCount;
+  const practiceFraction = isPractice ? snapshot.scoredRoundCount / task.practiceRoundCount : 0;
   return (
     <RunFrame
       header={

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,7 +39,14 @@ interface RunHeaderProps {
   onQuit: () => void;
 }
 
-export function RunHeader({ plan, run, status, isCountdownHidden, ...props }: RunHeaderProps) {
+/** Memoised, so that drawing a stimulus does not render it. */
+export const RunHeader = memo(function RunHeader({
+  plan,
+  run,
+  status,
+  isCountdownHidden,
+  ...props
+}: RunHeaderProps) {
   const { t } = useTranslation();
   const activeSec = useActiveSec(run, status === 'running');
   const plannedSec = plan.durationMin * 60;
@@ -49,13 +56,17 @@ export function RunHeader({ plan, run, status, isCountdownHidden, ...props }: Ru
   return (
     <>
       <View style={styles.row}>
-        <IconButton
-          testID="quit-button"
-          icon="close"
-          label={t('run.quit')}
-          onPress={props.onQuit}
-          style={styles.button}
-        />
+        {status === 'completed' ? (
+          <View style={styles.spacer} />
+        ) : (
+          <IconButton
+            testID="quit-button"
+            icon="close"
+            label={t('run.quit')}
+            onPress={props.onQuit}
+            style={styles.button}
+          />
+        )}
         {plan.isPractice && <RunText variant="subheading">{t('run.practice.title')}</RunText>}
         {!plan.isPractice && !isCountdownHidden && (
           <RunText
@@ -90,10 +101,10 @@ export function RunHeader({ plan, run, status, isCountdownHidden, ...props }: Ru
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   button: { backgroundColor: RUN_COLORS.surface },
-  spacer: { width: MIN_TOUCH_SIZE },
+  spacer: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });

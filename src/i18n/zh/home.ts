@@ -5,7 +5,7 @@ export const home: Translation<typeof source> = {
   greetings: { morning: '早上好', midday: '午安', dusk: '傍晚好', night: '夜深了' },
   slots: { morning: '早晨', midday: '午间', dusk: '傍晚', night: '夜间' },
   minutesToGo_other: '还差 {{count}} 分钟',
-  goalMet: '今日目标已完成',
+  goalMet: '今日已达标',
   hints: {
     start: '随时都可以开始',
     underway: '已经有了好的开始',

@@ -6,7 +6,7 @@ export const settings: Translation<typeof source> = {
   goalStartsTomorrow: '今天的目标已经完成，新目标从明天开始生效。',
   reminders: {
     title: '每日提醒',
-    subtitle: '当天目标已完成时不再提醒',
+    subtitle: '当天达标后不再提醒',
     time: '提醒 {{number}}',
     add: '添加时间',
     remove: '删除 {{time}} 的提醒',

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -17,6 +18,7 @@ import { defineDrillModule, type DrillViewProps } from '../../drillModule';
 import { DrillLayout } from '../../parts/DrillLayout';
 import { ResponseButton, ResponseRow } from '../../parts/ResponseButton';
 import { StimulusText } from '../../parts/RunText';
+import { ClockRunningContext } from '../../parts/useActiveTime';
 import { ChoiceStage, computeButtonHeight } from './ChoiceStage';
 
 const SIDES = ['left', 'right'] as const;
@@ -73,6 +75,8 @@ function RuleCue({ rule, size }: { rule: SortRule; size: number }) {
 function ShiftingView({ state, area }: DrillViewProps<ChoiceState<ShiftingStimulus>>) {
   const { t } = useTranslation();
   const { rule, card } = state.stimulus;
+  const isCueShown =
+    !use(ClockRunningContext) || state.phase === 'cue' || state.phase === 'stimulus';
   const buttonHeight = computeButtonHeight(area.height);
   const describeCard = ({ color, shape }: Card) =>
     t('tasks.dimensional-shifting.cardLabel', {
@@ -98,9 +102,7 @@ function ShiftingView({ state, area }: DrillViewProps<ChoiceState<ShiftingStimul
         </ResponseRow>
       }
     >
-      <View style={styles.cueSlot}>
-        {(state.phase === 'cue' || state.phase === 'stimulus') && <RuleCue rule={rule} size={28} />}
-      </View>
+      <View style={styles.cueSlot}>{isCueShown && <RuleCue rule={rule} size={28} />}</View>
       <View style={styles.cardSlot}>
         <ChoiceStage state={state} stimulusLabel={describeCard(card)}>
           <CardFace card={card} size={CARD_SIZE} />
