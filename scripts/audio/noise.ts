@@ -5,7 +5,7 @@ import { createBandPass, filterLoop, type MagnitudeResponse } from './spectrum';
 /** Removes infrasound, which consumes headroom and is inaudible. */
 const getAudibleBandGain = createBandPass(30, Infinity, 4);
 
-export function synthesizeNoise(random: Random, getGain: MagnitudeResponse): Samples {
+function synthesizeNoise(random: Random, getGain: MagnitudeResponse): Samples {
   return filterLoop(renderSamples(LOOP_DURATION_SEC, random.getGaussian), getGain);
 }
 

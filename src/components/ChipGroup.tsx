@@ -11,8 +11,6 @@ interface ChipGroupProps<Value> {
   onSelect: (value: Value) => void;
   /** Each chip's testID is `${testIdPrefix}-${value}`. */
   testIdPrefix: string;
-  /** Selects the inset colour for unselected chips, which are otherwise card-coloured. */
-  isOnCard?: boolean;
 }
 
 /** A single choice among a few pills, which wrap onto further lines. */
@@ -31,7 +29,7 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
             aria-label={accessibilityLabel}
             aria-checked={isSelected}
             onPress={() => props.onSelect(value)}
-            style={[styles.chip, props.isOnCard && styles.onCard, isSelected && styles.selected]}
+            style={[styles.chip, isSelected && styles.selected]}
           >
             <AppText
               variant="captionStrong"
@@ -56,6 +54,5 @@ const useStyles = createStylesHook((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  onCard: { backgroundColor: palette.inset },
   selected: { backgroundColor: palette.tones.brand.color },
 }));

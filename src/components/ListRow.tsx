@@ -7,47 +7,64 @@ import { SPACING, type ToneName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useCompactLayout } from './useCompactLayout';
 
-interface ListRowProps extends TouchableProps {
+interface RowContentProps {
   title: string;
-  subtitle?: string;
-  /** The current value of the setting that the row opens. */
-  value?: string;
+  /** A string is set as a caption. */
+  subtitle?: ReactNode;
+  /** Shown at the end of the title's line. A string is set as the row's current value. */
+  value?: ReactNode;
   tone?: ToneName;
   leading?: ReactNode;
-  /** Replaces the chevron. */
   trailing?: ReactNode;
 }
 
-export function ListRow(props: ListRowProps) {
-  const { title, subtitle, value, tone, leading, trailing, style, ...touchableProps } = props;
+/** The layout of a row, without a press action. */
+export function RowContent({ title, subtitle, value, tone, leading, trailing }: RowContentProps) {
   const isCompact = useCompactLayout();
   return (
-    <Touchable {...touchableProps} style={[styles.row, style]}>
+    <View style={styles.row}>
       {!isCompact && leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" tone={tone} style={styles.title}>
             {title}
           </AppText>
-          {value !== undefined && <AppText tone="neutral">{value}</AppText>}
+          {typeof value === 'string' ? <AppText tone="neutral">{value}</AppText> : value}
         </View>
-        {subtitle !== undefined && (
+        {typeof subtitle === 'string' ? (
           <AppText variant="caption" tone="neutral">
             {subtitle}
           </AppText>
+        ) : (
+          subtitle
         )}
       </View>
-      {trailing ?? <Icon name="chevron-forward" size={18} tone="neutral" />}
+      {trailing}
+    </View>
+  );
+}
+
+/** A pressable row. It ends in a chevron unless `trailing` is given. */
+export function ListRow(props: RowContentProps & TouchableProps) {
+  const { title, subtitle, value, tone, leading, trailing, style, ...touchableProps } = props;
+  return (
+    <Touchable {...touchableProps} style={[styles.touchable, style]}>
+      <RowContent
+        {...{ title, subtitle, value, tone, leading }}
+        trailing={trailing ?? <Icon name="chevron-forward" size={18} tone="neutral" />}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  touchable: { justifyContent: 'center', paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },

@@ -1,7 +1,7 @@
 export const MIN_LEVEL = 1;
 export const MAX_LEVEL = 10;
 export const LEVEL_UP_ACCURACY = 0.85;
-export const LEVEL_DOWN_ACCURACY = 0.6;
+const LEVEL_DOWN_ACCURACY = 0.6;
 
 export function computeNextLevel(level: number, accuracy: number | null): number {
   if (accuracy === null) return level;

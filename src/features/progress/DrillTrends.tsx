@@ -5,9 +5,9 @@ import { AppText } from '@/components/AppText';
 import { DrillTile } from '@/components/artwork/DrillTile';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SPACING } from '@/components/theme';
-import { Touchable } from '@/components/Touchable';
 import { getDrill } from '@/content/drills';
 import type { LocalDate } from '@/domain/calendar';
 import { isScoredDrill, type DrillId } from '@/domain/drill';
@@ -45,29 +45,26 @@ function DrillTrendRow(props: DrillTrendsProps & { drillId: DrillId }) {
   const { drillId, history, today, onSelect } = props;
   const drill = getDrill(drillId);
   return (
-    <Touchable testID={`trend-row-${drillId}`} onPress={() => onSelect(drillId)} style={styles.row}>
-      <DrillTile drillId={drillId} size={44} />
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" style={styles.name}>
-            {t(`drills.names.${drillId}`)}
+    <ListRow
+      testID={`trend-row-${drillId}`}
+      title={t(`drills.names.${drillId}`)}
+      leading={<DrillTile drillId={drillId} size={44} />}
+      value={
+        isScoredDrill(drill) && (
+          <AppText variant="captionStrong" tone={drill.pillar}>
+            {t('common.level', { level: getCurrentLevel(history, drillId) })}
           </AppText>
-          {isScoredDrill(drill) && (
-            <AppText variant="captionStrong" tone={drill.pillar}>
-              {t('common.level', { level: getCurrentLevel(history, drillId) })}
-            </AppText>
-          )}
-        </View>
-        {isScoredDrill(drill) ? (
+        )
+      }
+      subtitle={
+        isScoredDrill(drill) ? (
           <TrendLabel trend={computeTrend(getCompletedSessions(history, drillId), today)} />
         ) : (
-          <AppText variant="caption" tone="neutral">
-            {t('progress.drills.unscored')}
-          </AppText>
-        )}
-      </View>
-      <Icon name="chevron-forward" size={18} tone="neutral" />
-    </Touchable>
+          t('progress.drills.unscored')
+        )
+      }
+      onPress={() => onSelect(drillId)}
+    />
   );
 }
 
@@ -89,15 +86,6 @@ export function DrillTrends(props: DrillTrendsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   text: { flex: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  name: { flexShrink: 1 },
   trend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { DrillTile } from '@/components/artwork/DrillTile';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { RowContent } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { createStylesHook, RADIUS, SPACING, useLanguage } from '@/components/theme';
 import { getDrill } from '@/content/drills';
@@ -31,29 +32,26 @@ const SessionRow = memo(function SessionRow({ session }: { session: Session }) {
   ];
   return (
     <View testID="session-row" accessible style={styles.row}>
-      <DrillTile drillId={drillId} size={36} />
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" style={styles.name}>
-            {t(`drills.names.${drillId}`)}
-          </AppText>
-          {status === 'abandoned' && (
+      <RowContent
+        title={t(`drills.names.${drillId}`)}
+        subtitle={details.join(' · ')}
+        leading={<DrillTile drillId={drillId} size={36} />}
+        value={
+          status === 'abandoned' ? (
             <View style={styles.badge}>
               <AppText variant="micro" tone="neutral">
                 {t('progress.history.abandoned')}
               </AppText>
             </View>
-          )}
-          {status === 'completed' && accuracy !== null && (
-            <AppText variant="bodyStrong" isNumeric>
-              {formatAccuracy(accuracy)}
-            </AppText>
-          )}
-        </View>
-        <AppText variant="caption" tone="neutral">
-          {details.join(' · ')}
-        </AppText>
-      </View>
+          ) : (
+            accuracy !== null && (
+              <AppText variant="bodyStrong" isNumeric>
+                {formatAccuracy(accuracy)}
+              </AppText>
+            )
+          )
+        }
+      />
     </View>
   );
 });
@@ -110,16 +108,7 @@ export function SessionHistory(props: { sessions: readonly Session[]; dayCount: 
 const useStyles = createStylesHook((palette) => ({
   date: { paddingTop: SPACING.sm },
   divider: { height: 1, marginVertical: SPACING.xs, backgroundColor: palette.inset },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
-  text: { flex: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  name: { flexShrink: 1 },
+  row: { paddingVertical: SPACING.sm },
   badge: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: 2,

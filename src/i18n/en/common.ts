@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Clearmere',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -2,7 +2,6 @@ import type { common as source } from '../en/common';
 import type { Translation } from '../translation';
 
 export const common: Translation<typeof source> = {
-  appName: '澄心',
   back: '返回',
   cancel: '取消',
   close: '关闭',

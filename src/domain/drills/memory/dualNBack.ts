@@ -9,7 +9,7 @@ import {
   type NBackSequences,
 } from './nBackSequence';
 
-export const LETTERS = ['C', 'H', 'K', 'L', 'O', 'Q', 'R', 'Y'] as const;
+const LETTERS = ['C', 'H', 'K', 'L', 'O', 'Q', 'R', 'Y'] as const;
 
 const LEAD_IN_MS = 1500;
 const STEP_MS = 3000;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { DARK_PALETTE, RADIUS, RUN_COLORS } from '@/components/theme';
+import { DARK_PALETTE, RUN_COLORS } from '@/components/theme';
 
-const BADGE_SIZE = 22;
+import { OutcomeBadge } from '../../parts/OutcomeBadge';
+
 const { tones, inset, card } = DARK_PALETTE;
 
 export type TileAppearance = 'idle' | 'lit' | 'outlined' | 'empty' | 'correct' | 'incorrect';
@@ -32,15 +32,7 @@ export function Tile({ size, appearance, children }: TileProps) {
   return (
     <View testID={`tile-${appearance}`} style={[styles.tile, frame, styles[appearance]]}>
       {children}
-      {hasOutcome && (
-        <View style={[styles.badge, { backgroundColor: TILE_INKS[appearance] }]}>
-          <Icon
-            name={appearance === 'correct' ? 'checkmark' : 'close'}
-            size={16}
-            color={RUN_COLORS.inverseText}
-          />
-        </View>
-      )}
+      {hasOutcome && <OutcomeBadge outcome={appearance} size={22} />}
     </View>
   );
 }
@@ -54,14 +46,4 @@ const styles = StyleSheet.create({
   empty: { backgroundColor: card, borderColor: RUN_COLORS.secondaryText, borderStyle: 'dashed' },
   correct: { backgroundColor: tones.positive.tint, borderColor: RUN_COLORS.correct },
   incorrect: { backgroundColor: tones.caution.tint, borderColor: RUN_COLORS.incorrect },
-  badge: {
-    position: 'absolute',
-    top: -BADGE_SIZE / 3,
-    right: -BADGE_SIZE / 3,
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
 });

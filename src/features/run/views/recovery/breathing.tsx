@@ -53,7 +53,7 @@ function BreathingView({ state, variant, area, getActiveMs }: DrillViewProps<Bre
   return (
     <DrillLayout>
       <View testID="breathing-guide" aria-hidden style={[styles.outline, { opacity }]}>
-        <Animated.View style={orbStyle}>
+        <Animated.View testID="breathing-orb" style={orbStyle}>
           <Orb size={size} />
         </Animated.View>
       </View>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { RADIUS, RUN_COLORS } from '@/components/theme';
+import { RUN_COLORS } from '@/components/theme';
 import { createRange } from '@/domain/arrays';
 
-const BADGE_SIZE = 16;
+import { OutcomeBadge } from '../../parts/OutcomeBadge';
 
 /** Returns the largest whole cell size at which `cellCount` cells and their gaps fit `length`. */
 export function computeCellSize(length: number, cellCount: number, gap: number): number {
@@ -33,11 +32,7 @@ export function CellGrid({ columnCount, gap, children }: CellGridProps) {
 
 /** The cross in the corner of a cell that was tapped in error. */
 export function ErrorBadge() {
-  return (
-    <View testID="error-badge" style={styles.badge}>
-      <Icon name="close" size={BADGE_SIZE - 3} color={RUN_COLORS.inverseText} />
-    </View>
-  );
+  return <OutcomeBadge outcome="incorrect" size={16} />;
 }
 
 export const cellStyles = StyleSheet.create({
@@ -48,15 +43,4 @@ export const cellStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  badge: {
-    position: 'absolute',
-    top: -BADGE_SIZE / 3,
-    right: -BADGE_SIZE / 3,
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-    backgroundColor: RUN_COLORS.incorrect,
-  },
 });
