@@ -20,16 +20,11 @@ import {
   getViewProps,
   playRun,
   skipToResult,
+  startDrill,
   startRun,
   touchTargets,
 } from '../support/run';
 import { readStoredTables } from '../support/storage';
-
-async function startDrill(drillId: string, contents = {}) {
-  const services = await launchSeededApp(`/drill/${drillId}`, contents);
-  await startRun(services);
-  return services;
-}
 
 /** Pauses to force a checkpoint, and returns the stored tables. */
 async function readCheckpoint(services: Awaited<ReturnType<typeof startDrill>>) {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Profiler } from 'react';
 
 import { AppProvider } from '@/state/AppProvider';
 
@@ -13,10 +14,19 @@ export async function flushUpdates(durationMs = 0): Promise<void> {
 }
 
 /** Renders the whole app on the real router, with `services` handed in. */
-export async function launchApp(services: FakeServices, initialUrl = '/') {
+export async function launchApp(services: FakeServices, initialUrl = '/', onCommit?: () => void) {
   renderRouter('./src/app', {
     initialUrl,
-    wrapper: ({ children }) => <AppProvider services={services}>{children}</AppProvider>,
+    wrapper: ({ children }) => {
+      const app = <AppProvider services={services}>{children}</AppProvider>;
+      return onCommit ? (
+        <Profiler id="app" onRender={onCommit}>
+          {app}
+        </Profiler>
+      ) : (
+        app
+      );
+    },
   });
   await flushUpdates();
   return services;

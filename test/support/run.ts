@@ -3,9 +3,10 @@ import { act, screen, within } from '@testing-library/react-native';
 import type { DrillId } from '@/domain/drill';
 import { DRILL_MODULES } from '@/features/run/views';
 
+import type { DumpContents } from '../../dev/storageDump';
 import type { FakeServices } from '../fakes';
 import { SOLVERS } from '../participants/solvers';
-import { advanceClock, flushUpdates, pressControl } from './app';
+import { advanceClock, flushUpdates, launchSeededApp, pressControl } from './app';
 import { getRectangle } from './layout';
 
 const MAX_WAIT_MS = 20 * 60_000;
@@ -32,6 +33,29 @@ export async function startRun(services: FakeServices, startTestID = 'start-butt
   await pressControl(startTestID);
   if (screen.queryByTestId('ready-button')) await pressControl('ready-button');
   await advanceClock(services, 3000);
+}
+
+/** Launches the app on the drill's Intro, and starts its first round. */
+export async function startDrill(drillId: DrillId, contents: DumpContents = {}) {
+  const services = await launchSeededApp(`/drill/${drillId}`, contents);
+  await startRun(services);
+  return services;
+}
+
+/** Advances to the first frame of `phase`, and returns its state. */
+export async function advanceToPhase(services: FakeServices, drillId: DrillId, phase: string) {
+  advanceUntil(services, () => getViewProps(drillId).state.phase === phase);
+  await advanceClock(services, 16);
+  return getViewProps(drillId).state;
+}
+
+export async function touchAfter(
+  services: FakeServices,
+  delayMs: number,
+  response: string | number,
+) {
+  await advanceClock(services, delayMs);
+  touchTargets([String(response)], services.clock.getMonotonicMs());
 }
 
 /** Runs the clock's timers one by one until `isDone`. */
