@@ -38,3 +38,13 @@ test('unknown link', async ({ openApp, saveScreenshot }) => {
   await openApp('/drill/unknown', { contents: {} });
   await saveScreenshot('not-found');
 });
+
+test('render error', async ({ page, openApp, saveScreenshot }) => {
+  await openApp('/', { contents: {} });
+  await page.evaluate(() =>
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: null }),
+  );
+  await page.getByTestId('tab-progress').click();
+  await page.getByTestId('crash-screen').waitFor();
+  await saveScreenshot('crash');
+});

@@ -89,3 +89,23 @@ test('result of a first breathing session', async ({ page, openApp, saveScreensh
   await skipToResult(page);
   await saveScreenshot('result-breathing');
 });
+
+test('the end of a downshift breathing run', async ({ page, openApp, saveScreenshot }) => {
+  await openApp('/run/breathing?variant=downshift', { contents: {} });
+  await freezeClock(page);
+  await page.getByTestId('ready-button').click();
+  await advanceClock(page, 3100);
+  await page.clock.fastForward(176_000);
+  await advanceClock(page, 100);
+  await saveScreenshot('drill-breathing-1-rest');
+  await advanceClock(page, 4000, 500);
+  await saveScreenshot('run-time-up');
+});
+
+test('spoken letters', async ({ page, openApp, saveScreenshot }) => {
+  await openApp('/run/dual-n-back?variant=spoken', { contents: {} });
+  await freezeClock(page);
+  await page.getByTestId('ready-button').click();
+  await advanceClock(page, 4700);
+  await saveScreenshot('drill-dual-n-back-1-spoken');
+});

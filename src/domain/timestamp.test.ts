@@ -23,6 +23,26 @@ test.each([
   expect(computeEpochMs(date, time, 'America/New_York')).toBe(Date.parse(expectedInstant));
 });
 
+test.each([
+  ['2027-01-10T16:30:00Z', '2027-01-11T00:30:00.000+08:00'],
+  ['2027-01-10T04:30:00Z', '2027-01-10T12:30:00.000+08:00'],
+  ['2027-01-10T14:15:00Z', '2027-01-10T22:15:00.000+08:00'],
+])(
+  'formatTimestamp formats %s as %s when the system forces a 12-hour clock',
+  (instant, expectedTimestamp) => {
+    const parts = new Intl.DateTimeFormat('en-US', {
+      timeZone: 'Asia/Shanghai',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    }).formatToParts(Date.parse(instant));
+    jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts').mockReturnValueOnce(parts);
+    expect(formatTimestamp(Date.parse(instant), 'Asia/Shanghai')).toBe(expectedTimestamp);
+  },
+);
+
 test('addSeconds keeps the UTC offset across midnight', () => {
   expect(addSeconds('2027-01-10T23:59:00.000-03:30', 90)).toBe('2027-01-11T00:00:30.000-03:30');
 });

@@ -30,11 +30,16 @@ function computeUtcOffsetMin(epochMs: number, timeZone: string): number {
   const parts = getZoneFormat(timeZone).formatToParts(epochMs);
   const readPart = (type: Intl.DateTimeFormatPartTypes) =>
     Number(parts.find((part) => part.type === type)?.value);
+  // The 12-hour setting of iOS can override `hourCycle`.
+  const dayPeriod = parts.find((part) => part.type === 'dayPeriod')?.value;
+  const hour = dayPeriod
+    ? (readPart('hour') % 12) + (dayPeriod === 'PM' ? 12 : 0)
+    : readPart('hour');
   const wallClockMs = Date.UTC(
     readPart('year'),
     readPart('month') - 1,
     readPart('day'),
-    readPart('hour'),
+    hour,
     readPart('minute'),
   );
   return wallClockMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);

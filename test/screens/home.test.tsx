@@ -164,3 +164,14 @@ test('a failed read shows the recovery screen, whose retry opens the data', asyn
   await pressControl('retry-load-button');
   expect(screen.getByTestId('streak-count')).toHaveTextContent('1-day streak');
 });
+
+test('a render error shows the crash screen', async () => {
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+  const { device } = await launchSeededApp('/');
+  device.getAppVersion = () => {
+    throw new Error('injected render failure');
+  };
+  await pressControl('settings-button');
+  consoleSpy.mockRestore();
+  expect(screen.getByTestId('crash-screen')).toHaveTextContent(/Your saved training is untouched/);
+});

@@ -85,7 +85,7 @@ export function Lake({ slot, skyContent, waterContent }: LakeProps) {
   const { sky, water, sun } = LAKE_PALETTES[slot];
   return (
     <View testID={`lake-${slot}`} style={styles.frame}>
-      <LinearGradient colors={sky} locations={[0, 0.55, 1]} style={styles.sky}>
+      <LinearGradient colors={sky} locations={[0, 0.6, 1]} style={styles.sky}>
         <View aria-hidden style={[styles.artwork, styles.atHorizon]}>
           <Sky slot={slot} />
         </View>

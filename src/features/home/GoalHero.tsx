@@ -92,7 +92,8 @@ export function GoalHero() {
 
 const styles = StyleSheet.create({
   sky: { flexDirection: 'row', gap: SPACING.sm },
-  message: { flex: 1, gap: SPACING.xs, paddingBottom: SPACING.xl },
+  // The padding keeps wrapped text off the pale horizon.
+  message: { flex: 1, gap: SPACING.xs, paddingBottom: SPACING.xxl + SPACING.lg },
   ringCaption: { marginTop: -SPACING.xs, marginBottom: SPACING.xs },
   water: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   streak: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, maxWidth: '44%' },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { RipplePicture } from '@/components/artwork/RipplePicture';
@@ -19,6 +19,9 @@ import { getCurrentTimestamp } from '@/state/currentTime';
 
 import { WelcomeStep } from './WelcomeStep';
 
+/** In a shorter window, at normal text size, the picture would push the choice below the fold. */
+const MIN_HEIGHT_FOR_PICTURE = 660;
+
 const STEPS = [
   { name: 'language', icon: 'language-outline', Choice: LanguageCard },
   { name: 'goal', icon: 'flag-outline', Choice: GoalSettingCard },
@@ -28,6 +31,7 @@ const STEPS = [
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const { height, fontScale } = useWindowDimensions();
   const updateSettings = useData((state) => state.updateSettings);
   const [stepNumber, setStepNumber] = useState(0);
   const isRestoring = useImport((state) => state.phase.name !== 'idle');
@@ -77,7 +81,7 @@ export function OnboardingScreen() {
       }
     >
       <View style={styles.introduction}>
-        <RipplePicture icon={step.icon} />
+        {height / fontScale >= MIN_HEIGHT_FOR_PICTURE && <RipplePicture icon={step.icon} />}
         <AppText role="heading" variant="title" isCentered>
           {t(`onboarding.${step.name}.title`)}
         </AppText>

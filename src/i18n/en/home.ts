@@ -10,11 +10,11 @@ export const home = {
   minutesToGo_other: '{{count}} minutes to go',
   goalMet: 'Today’s goal is met',
   hints: {
-    start: 'Begin whenever you like',
+    start: 'Start when you like',
     underway: 'You are on your way',
     almost: 'One more drill will do it',
     met: 'Anything more is a bonus',
-    metAtNight: 'Slow your breath and rest',
+    metAtNight: 'Slow down and rest',
   },
   ofGoal: 'of {{goalMin}} min',
   ringLabel: '{{minutes}} of {{goalMin}} minutes today',

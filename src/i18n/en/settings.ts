@@ -8,7 +8,7 @@ export const settings = {
   goalStartsTomorrow: 'Today’s goal is already met, so the new goal starts tomorrow.',
   reminders: {
     title: 'Daily reminders',
-    subtitle: 'Skipped on days when your goal is already met',
+    subtitle: 'Skipped once your goal is met',
     time: 'Reminder {{number}}',
     add: 'Add a time',
     remove: 'Remove the {{time}} reminder',
