@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const { version } = require('../package.json');
 
 module.exports = {
@@ -8,5 +10,5 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: path.resolve(__dirname, '../assets/favicon.png') },
 };
