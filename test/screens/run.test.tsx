@@ -178,6 +178,12 @@ describe('pausing and quitting', () => {
     expect(trials).toHaveLength(13);
   });
 
+  test('the countdown shows 0:00 when time is up', async () => {
+    const services = await startDrill('breathing');
+    await advanceClock(services, 180_000);
+    expect(screen.getByTestId('run-clock')).toHaveTextContent('0:00');
+  });
+
   test('a change of the wall clock during a run changes neither its length nor its day', async () => {
     const services = await startDrill('breathing');
     services.clock.setWallClock('2026-06-01T12:00:00+08:00');

@@ -17,15 +17,15 @@ function useActiveSec(run: DrillRun<unknown>, isRunning: boolean): number {
   const { clock } = useServices();
   const [activeSec, setActiveSec] = useState(0);
   useEffect(() => {
-    if (!isRunning) return;
-    let cancelTimer: () => void;
+    let cancelTimer: (() => void) | undefined;
     function refreshActiveSec() {
       const activeMs = run.getActiveMs();
       setActiveSec(Math.floor(activeMs / 1000));
+      if (!isRunning) return;
       cancelTimer = clock.startTimer(refreshActiveSec, Math.ceil(1000 - (activeMs % 1000)));
     }
     refreshActiveSec();
-    return () => cancelTimer();
+    return () => cancelTimer?.();
   }, [clock, isRunning, run]);
   return activeSec;
 }
