@@ -22,7 +22,7 @@ describe.each(SCORED_DRILL_IDS)('%s', (drillId) => {
   });
 
   test.each(Object.entries(BLIND_PARTICIPANTS))(
-    'a %s participant reaches 85%% in under 1%% of runs at every level',
+    'the %s participant reaches 85%% in under 1%% of runs at every level',
     (_name, participant) => {
       const passingShares = LEVELS.map((level) => {
         const passingSeeds = SEEDS.filter(
