@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const { version } = require('../package.json');
 
 module.exports = {
@@ -10,5 +8,5 @@ module.exports = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: path.resolve(__dirname, '../assets/favicon.png') },
+  web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
 };
