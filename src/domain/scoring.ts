@@ -4,10 +4,14 @@ import type { ScoredTrial } from './records';
 export const MIN_VALID_RT_MS = 150;
 const MAX_VALID_RT_MS = 3000;
 
+export function countCorrect(trials: readonly Pick<ScoredTrial, 'correct'>[]): number {
+  return trials.filter((trial) => trial.correct).length;
+}
+
 /** Returns the share of correct trials, or null without trials. */
 export function computeAccuracy(trials: readonly Pick<ScoredTrial, 'correct'>[]): number | null {
   if (trials.length === 0) return null;
-  return trials.filter((trial) => trial.correct).length / trials.length;
+  return countCorrect(trials) / trials.length;
 }
 
 /** Returns the rounded mean over correct trials of 150–3,000 ms, or null without such a trial. */

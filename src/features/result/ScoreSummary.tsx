@@ -14,6 +14,32 @@ import { Change } from './Change';
 
 const RING_PROPS = { size: 176, strokeWidth: 14 };
 
+function RingFigure({
+  value,
+  caption,
+  testID,
+}: {
+  value: string;
+  caption: string;
+  testID?: string;
+}) {
+  return (
+    <>
+      <AppText testID={testID} variant="display" isNumeric allowFontScaling={false}>
+        {value}
+      </AppText>
+      <AppText
+        variant="caption"
+        tone="neutral"
+        maxFontSizeMultiplier={1.2}
+        style={styles.ringCaption}
+      >
+        {caption}
+      </AppText>
+    </>
+  );
+}
+
 function AccuracyRing({ accuracy, change }: { accuracy: number; change: number | null }) {
   const { t } = useTranslation();
   const { color, tint } = usePalette().tones.brand;
@@ -32,17 +58,11 @@ function AccuracyRing({ accuracy, change }: { accuracy: number; change: number |
       color={color}
       trackColor={tint}
     >
-      <AppText testID="result-accuracy" variant="display" isNumeric allowFontScaling={false}>
-        {formatAccuracy(accuracy)}
-      </AppText>
-      <AppText
-        variant="caption"
-        tone="neutral"
-        maxFontSizeMultiplier={1.2}
-        style={styles.ringCaption}
-      >
-        {t('common.accuracy')}
-      </AppText>
+      <RingFigure
+        testID="result-accuracy"
+        value={formatAccuracy(accuracy)}
+        caption={t('common.accuracy')}
+      />
       {changePoints !== null && (
         <Change change={changePoints} formatAmount={formatPoints} maxFontSizeMultiplier={1.1} />
       )}
@@ -61,17 +81,7 @@ function MinutesRing({ drill, minutes }: { drill: Drill; minutes: number }) {
       color={color}
       trackColor={tint}
     >
-      <AppText variant="display" isNumeric allowFontScaling={false}>
-        {minutes}
-      </AppText>
-      <AppText
-        variant="caption"
-        tone="neutral"
-        maxFontSizeMultiplier={1.2}
-        style={styles.ringCaption}
-      >
-        {t('result.minutesUnit')}
-      </AppText>
+      <RingFigure value={String(minutes)} caption={t('result.minutesUnit')} />
     </Ring>
   );
 }

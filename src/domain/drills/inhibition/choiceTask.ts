@@ -8,7 +8,7 @@ import {
   type Step,
   type StepContext,
 } from '../../run/task';
-import { computeMeanRtMs, computeNetRate, MIN_VALID_RT_MS } from '../../scoring';
+import { computeMeanRtMs, computeNetRate, countCorrect, MIN_VALID_RT_MS } from '../../scoring';
 
 /** The correct response to a stimulus that must be left to time out. */
 export const NO_RESPONSE = 'none';
@@ -117,7 +117,7 @@ export function filterByCondition(trials: readonly ScoredTrial[], condition: str
 /** Correct minus incorrect trials per minute. */
 export const computeNetCorrectRate: DrillTask<unknown>['computeMetric'] = (rounds, context) => {
   const trials = rounds.flat();
-  const correctCount = trials.filter((trial) => trial.correct).length;
+  const correctCount = countCorrect(trials);
   return computeNetRate(correctCount - (trials.length - correctCount), context.activeMs);
 };
 

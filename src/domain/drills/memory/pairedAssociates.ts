@@ -3,6 +3,7 @@ import { interpolateByLevel } from '../../level';
 import { shuffleItems } from '../../random';
 import type { ScoredTrial } from '../../records';
 import { computeRtMs, type DrillTask, type Step, type StepContext } from '../../run/task';
+import { countCorrect } from '../../scoring';
 
 /** Stored as the trial's `stimulus`, so an id never changes. */
 export const PATTERN_IDS = [
@@ -134,6 +135,6 @@ export const pairedAssociatesTask: DrillTask<PairedAssociatesState> = {
 
   computeMetric(rounds) {
     if (rounds.length === 0) return null;
-    return Math.max(...rounds.map((trials) => trials.filter((trial) => trial.correct).length));
+    return Math.max(...rounds.map(countCorrect));
   },
 };

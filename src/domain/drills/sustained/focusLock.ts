@@ -3,6 +3,7 @@ import { interpolateByLevel } from '../../level';
 import { shuffleItems } from '../../random';
 import type { ScoredTrial } from '../../records';
 import { computeRtMs, type DrillTask, type Step, type StepContext } from '../../run/task';
+import { countCorrect } from '../../scoring';
 import { createDiscPaths, drawStartPoints, type DiscPath, type Point } from './discMotion';
 
 export const TRACKING_MS = 6000;
@@ -119,6 +120,5 @@ export const focusLockTask: DrillTask<FocusLockState> = {
     return scoreRound(state, context);
   },
 
-  computeMetric: (rounds) =>
-    computeMean(rounds.map((trials) => trials.filter((trial) => trial.correct).length)),
+  computeMetric: (rounds) => computeMean(rounds.map(countCorrect)),
 };

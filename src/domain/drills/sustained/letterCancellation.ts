@@ -2,7 +2,7 @@ import { getItem } from '../../arrays';
 import { interpolateByLevel } from '../../level';
 import type { ScoredTrial } from '../../records';
 import { computeRtMs, type DrillTask, type Step, type StepContext } from '../../run/task';
-import { computeNetRate } from '../../scoring';
+import { computeNetRate, countCorrect } from '../../scoring';
 import {
   classifyGlyph,
   createPage,
@@ -27,10 +27,6 @@ export interface LetterCancellationState {
 
 export function isTargetIndex({ glyphs, target }: LetterCancellationState, index: number): boolean {
   return classifyGlyph(getItem(glyphs, index), target) === 'target';
-}
-
-export function countHits(trials: readonly ScoredTrial[]): number {
-  return trials.filter((trial) => trial.correct).length;
 }
 
 /** `rtMs` is null for a miss. */
@@ -101,7 +97,7 @@ export const letterCancellationTask: DrillTask<LetterCancellationState> = {
       const errorKind = glyph.letter === state.target.letter ? 'wrongDots' : 'wrongLetter';
       return { state, cues: [{ hapticPattern: 'error' }], errorKind };
     }
-    return countHits(state.trials) === PAGE_TARGET_COUNT ? scorePage(state, context) : { state };
+    return countCorrect(state.trials) === PAGE_TARGET_COUNT ? scorePage(state, context) : { state };
   },
 
   handleTimeout: scorePage,
@@ -109,6 +105,6 @@ export const letterCancellationTask: DrillTask<LetterCancellationState> = {
   computeMetric(rounds, { activeMs }) {
     const trials = rounds.flat();
     const falseAlarmCount = trials.filter((trial) => trial.correctResponse === 'none').length;
-    return computeNetRate(countHits(trials) - falseAlarmCount, activeMs);
+    return computeNetRate(countCorrect(trials) - falseAlarmCount, activeMs);
   },
 };

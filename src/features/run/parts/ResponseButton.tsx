@@ -9,12 +9,15 @@ import { RunText } from './RunText';
 interface ResponseButtonProps extends TouchTargetProps {
   height: number;
   icon?: ReactNode;
+  /** For a phase in which the task ignores responses. */
+  isDimmed?: boolean;
 }
 
 /** Draws `icon` and `label`, or `children` in their place. */
 export function ResponseButton({
   height,
   icon,
+  isDimmed,
   style,
   children,
   ...targetProps
@@ -22,7 +25,7 @@ export function ResponseButton({
   return (
     <TouchTarget
       {...targetProps}
-      style={[styles.button, { height }, style]}
+      style={[styles.button, { height }, isDimmed && styles.dimmed, style]}
       pressedStyle={styles.pressed}
     >
       {icon}
@@ -48,5 +51,6 @@ const styles = StyleSheet.create({
     borderColor: RUN_COLORS.border,
     backgroundColor: RUN_COLORS.surface,
   },
+  dimmed: { opacity: 0.4 },
   pressed: { backgroundColor: RUN_COLORS.pressedSurface },
 });

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon, type IconName } from '@/components/Icon';
 import { RADIUS, RUN_COLORS, SPACING, usePalette, type ToneName } from '@/components/theme';
 import type { ScoredTrial } from '@/domain/records';
+import { countCorrect } from '@/domain/scoring';
 
 import { RunText } from './RunText';
 
@@ -77,7 +78,7 @@ export function StatusPill({ text, tone, icon }: StatusPillProps) {
 
 export function RoundScorePill({ trials }: { trials: readonly ScoredTrial[] }) {
   const { t } = useTranslation();
-  const correctCount = trials.filter((trial) => trial.correct).length;
+  const correctCount = countCorrect(trials);
   const text = t('run.roundScore', { correctCount, trialCount: trials.length });
   return correctCount === trials.length ? (
     <StatusPill text={text} tone="positive" icon="checkmark" />

@@ -79,7 +79,7 @@ function RhythmView({ state, area, getActiveMs }: DrillViewProps<RhythmState>) {
             icon={<Icon name="finger-print" size={24} tone="memory" />}
             height={buttonHeight}
             aria-disabled={state.phase === 'feedback'}
-            style={state.phase === 'feedback' && styles.disabled}
+            isDimmed={state.phase === 'feedback'}
           />
         </ResponseRow>
       }
@@ -130,7 +130,6 @@ export const rhythmModule = defineDrillModule({
 });
 
 const styles = StyleSheet.create({
-  disabled: { opacity: 0.4 },
   summary: { justifyContent: 'center', gap: SPACING.md },
   example: { width: 240, height: 120, alignItems: 'center', justifyContent: 'flex-end' },
   exampleArcs: { position: 'absolute', top: 0 },

@@ -127,7 +127,7 @@ function TimePerceptionView({ state, area }: DrillViewProps<TimePerceptionState>
             icon={<Icon name={isTiming ? 'stop' : 'play'} tone="memory" />}
             height={buttonHeight}
             aria-disabled={phase === 'feedback'}
-            style={phase === 'feedback' && styles.disabled}
+            isDimmed={phase === 'feedback'}
           />
         </ResponseRow>
       }
@@ -175,6 +175,5 @@ export const timePerceptionModule = defineDrillModule({
 
 const styles = StyleSheet.create({
   dial: { alignItems: 'center', justifyContent: 'center' },
-  disabled: { opacity: 0.4 },
   example: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });

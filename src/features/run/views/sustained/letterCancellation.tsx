@@ -11,11 +11,11 @@ import {
   type Glyph,
 } from '@/domain/drills/sustained/glyphPage';
 import {
-  countHits,
   isTargetIndex,
   letterCancellationTask,
   type LetterCancellationState,
 } from '@/domain/drills/sustained/letterCancellation';
+import { countCorrect } from '@/domain/scoring';
 
 import { defineDrillModule, type DrillViewProps } from '../../drillModule';
 import { DrillLayout } from '../../parts/DrillLayout';
@@ -155,7 +155,7 @@ function LetterCancellationView(props: DrillViewProps<LetterCancellationState>) 
         <View style={styles.header}>
           <TargetTile glyph={state.target} />
           {isSearching ? (
-            <SearchStatus target={state.target} hitCount={countHits(state.trials)} />
+            <SearchStatus target={state.target} hitCount={countCorrect(state.trials)} />
           ) : (
             <View style={styles.status}>
               <RoundScorePill trials={state.trials} />
